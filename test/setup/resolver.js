@@ -1,17 +1,17 @@
 const resolveWithWorklets = require("react-native-worklets/jest/resolver");
 
 /**
- * Metro loads these from their `react-native` field. Their `main` builds
- * contain worklets that the Babel plugin cannot compile.
+ * Metro loads these from their `react-native` field. The Babel plugin does not
+ * recognize the worklets in their precompiled `main` builds.
  */
-const SOURCE_PACKAGES = new Set([
+const SOURCE_PACKAGES = [
   "@backpackapp-io/react-native-toast",
   "@gorhom/bottom-sheet",
   "react-native-gesture-handler"
-]);
+];
 
-function filterPackage(manifest) {
-  if (SOURCE_PACKAGES.has(manifest.name)) {
+function filterManifest(request, manifest) {
+  if (SOURCE_PACKAGES.some((name) => request.startsWith(name))) {
     return { ...manifest, main: manifest["react-native"] };
   }
   // React Native's Jest preset mocks subpaths that `exports` hides.
@@ -29,6 +29,6 @@ module.exports = function resolveModule(request, options) {
   return resolveWithWorklets(request, {
     ...options,
     conditions,
-    packageFilter: filterPackage
+    packageFilter: (manifest) => filterManifest(request, manifest)
   });
 };

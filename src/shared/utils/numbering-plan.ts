@@ -26,7 +26,7 @@ const MAX_SHORT_CODE_LENGTH = 6;
 
 /** Returns `region` in upper case, or undefined if it has no numbering plan. */
 export function toCountryCode(region: string | null): CountryCode | undefined {
-  const countryCode = region?.toUpperCase() ?? "";
+  const countryCode = (region ?? "").toUpperCase() as CountryCode;
   return isSupportedCountry(countryCode, metadata) ? countryCode : undefined;
 }
 

@@ -1,0 +1,8 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { App } from "App";
+import { createServices } from "platform/create-services";
+
+const services = createServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -52,9 +52,9 @@ function createPlatformProject(platform) {
     ],
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
-      "<rootDir>/test/setup/native-modules.js",
-      "<rootDir>/test/setup/list-layout.js"
-    ]
+      "<rootDir>/test/setup/native-modules.js"
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setup/layout.js"]
   };
 }
 

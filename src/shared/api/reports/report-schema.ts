@@ -33,3 +33,14 @@ export const reportSchema = z.object({
   platform: createSingleLineSchema(200),
   locale: createSingleLineSchema(35)
 });
+
+export type Report = z.infer<typeof reportSchema>;
+
+/** Fits the longest valid report even with every character JSON-escaped. */
+export const MAX_REPORT_BODY_BYTES = 32 * 1024;
+
+/** Names the first invalid field of a request body, without quoting its value. */
+export function describeValidationError(error: z.core.$ZodError) {
+  const field = String(error.issues[0]?.path[0] ?? "body");
+  return { message: `${field} is missing or invalid`, field };
+}

@@ -1,0 +1,70 @@
+import type { Send } from "core/database/schema";
+import {
+  deleteSendRow,
+  readHistoryPage,
+  readSend,
+  readUnfinishedRecords,
+  writeSend
+} from "core/database/send-repository";
+import type { AppThunk } from "store/types";
+import {
+  historyLoadFailed,
+  historyPageLoaded,
+  sendActivated,
+  sendDeleted,
+  unfinishedRecordsLoaded
+} from "./slice";
+
+const HISTORY_PAGE_SIZE = 30;
+
+export function loadUnfinishedSends(): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    dispatch(
+      unfinishedRecordsLoaded(await database.read(readUnfinishedRecords))
+    );
+  };
+}
+
+/** Loads the next page. Never rejects: a failure sets `historyStatus`. */
+export function loadHistoryPage(): AppThunk {
+  return (dispatch, getState, { database, locks }) =>
+    locks.sends.runExclusive(async () => {
+      const { hasMoreHistory, historyCursor } = getState().sends;
+      if (!hasMoreHistory) return;
+      try {
+        const records = await database.read((queries) =>
+          readHistoryPage(queries, historyCursor, HISTORY_PAGE_SIZE)
+        );
+        const hasMore = records.length === HISTORY_PAGE_SIZE;
+        dispatch(historyPageLoaded({ records, hasMore }));
+      } catch {
+        dispatch(historyLoadFailed());
+      }
+    });
+}
+
+export function fetchSend(sendId: string): AppThunk<Promise<Send>> {
+  return (_dispatch, _getState, { database }) =>
+    database.read((queries) => readSend(queries, sendId));
+}
+
+/** Resolves to the deleted send, which `restoreSend` accepts. */
+export function deleteSend(sendId: string): AppThunk<Promise<Send>> {
+  return (dispatch, _getState, { database, locks }) =>
+    locks.sends.runExclusive(async () => {
+      const send = await dispatch(fetchSend(sendId));
+      await database.write((queries) => deleteSendRow(queries, sendId));
+      dispatch(sendDeleted(sendId));
+      return send;
+    });
+}
+
+export function restoreSend(send: Send): AppThunk {
+  return (dispatch, _getState, { database, locks }) =>
+    locks.sends.runExclusive(async () => {
+      const stored = await database.write((queries) =>
+        writeSend(queries, send)
+      );
+      dispatch(sendActivated(stored));
+    });
+}

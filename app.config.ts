@@ -57,10 +57,6 @@ function readContactsPermissionText(languageTag: string): string {
   return text;
 }
 
-if (process.env.NODE_ENV === "production") {
-  assertReportsUrl(process.env.EXPO_PUBLIC_REPORTS_URL);
-}
-
 const languageTags = readdirSync(LOCALE_DIRECTORY)
   .filter((fileName) => fileName.endsWith(".json"))
   .map((fileName) => path.basename(fileName, ".json"));
@@ -131,4 +127,11 @@ const config: ExpoConfig = {
   ]
 };
 
-export default config;
+// The check must run on each call: `expo export` loads this module once, before
+// it sets NODE_ENV and reads .env.
+export default function getConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === "production") {
+    assertReportsUrl(process.env.EXPO_PUBLIC_REPORTS_URL);
+  }
+  return config;
+}

@@ -42,8 +42,8 @@ export function createFakeDatabase(): FakeDatabase {
 
   function disconnect() {
     activeConnection = undefined;
-    // `export` closes and reopens the file, which also resets each PRAGMA.
-    engine?.export();
+    // SAVEPOINT starts a transaction if none is open, so ROLLBACK cannot fail.
+    engine?.exec("SAVEPOINT disconnect; ROLLBACK; PRAGMA foreign_keys = OFF");
   }
 
   function recordStatement(statement: string) {

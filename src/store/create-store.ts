@@ -13,6 +13,7 @@ export function createStore(services: Services) {
     database: createDatabase(() => services.openDatabase()),
     locks: {
       contacts: new Mutex(),
+      direction: new Mutex(),
       groups: new Mutex(),
       sends: new Mutex(),
       reportQueue: new Mutex()

@@ -11,7 +11,10 @@ import type { RootState } from "./root-reducer";
 export interface ThunkContext extends Services {
   database: Database;
   /** Each lock serializes one domain's read-modify-write sequences. */
-  locks: Record<"contacts" | "groups" | "sends" | "reportQueue", Mutex>;
+  locks: Record<
+    "contacts" | "direction" | "groups" | "sends" | "reportQueue",
+    Mutex
+  >;
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<

@@ -3,6 +3,7 @@ import { drizzle } from "drizzle-orm/sqlite-proxy";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { DatabaseConnection } from "core/services/database-connection";
 import { applyMigrations } from "./migrate";
+import { runTransaction } from "./transaction";
 
 export type Queries = Pick<
   SqliteRemoteDatabase,
@@ -15,6 +16,11 @@ export interface Database {
   write<Result>(task: (queries: Queries) => Promise<Result>): Promise<Result>;
 }
 
+interface Client {
+  connection: DatabaseConnection;
+  queries: Queries;
+}
+
 /**
  * Opens and migrates the database on first use, and again after a failed
  * attempt. Tasks run one at a time, because overlapping transactions on one
@@ -24,28 +30,33 @@ export function createDatabase(
   openConnection: () => Promise<DatabaseConnection>
 ): Database {
   const mutex = new Mutex();
-  let client: SqliteRemoteDatabase | undefined;
+  let client: Client | undefined;
 
-  async function getClient() {
-    client ??= await createClient(await openConnection());
-    return client;
+  function runExclusive<Result>(task: (client: Client) => Promise<Result>) {
+    return mutex.runExclusive(async () => {
+      client ??= await createClient(await openConnection());
+      return task(client);
+    });
   }
 
   return {
-    read: (task) => mutex.runExclusive(async () => task(await getClient())),
+    read: (task) => runExclusive(({ queries }) => task(queries)),
     write: (task) =>
-      mutex.runExclusive(async () => (await getClient()).transaction(task))
+      runExclusive(({ connection, queries }) =>
+        runTransaction(connection, () => task(queries))
+      )
   };
 }
 
-async function createClient(connection: DatabaseConnection) {
+async function createClient(connection: DatabaseConnection): Promise<Client> {
   await applyMigrations(connection);
   await connection.execute("PRAGMA foreign_keys = ON");
-  return drizzle(
+  const queries = drizzle(
     async (statement, parameters, method) => {
       const rows = await connection.query(statement, parameters);
       return { rows: method === "get" ? (rows[0] ?? []) : rows };
     },
     { casing: "snake_case" }
   );
+  return { connection, queries };
 }

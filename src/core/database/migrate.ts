@@ -1,5 +1,6 @@
 import type { DatabaseConnection } from "core/services/database-connection";
 import migrationScripts from "./migrations/scripts.json";
+import { runTransaction } from "./transaction";
 
 export class DatabaseTooNewError extends Error {}
 
@@ -19,15 +20,10 @@ export async function applyMigrations(
 
   // With foreign keys on, a script that rebuilds a table deletes its children.
   await connection.execute("PRAGMA foreign_keys = OFF");
-  await connection.execute("BEGIN");
-  try {
+  await runTransaction(connection, async () => {
     for (const script of scripts.slice(storedVersion)) {
       await connection.execute(script);
     }
     await connection.execute(`PRAGMA user_version = ${scripts.length}`);
-    await connection.execute("COMMIT");
-  } catch (error) {
-    await connection.execute("ROLLBACK");
-    throw error;
-  }
+  });
 }

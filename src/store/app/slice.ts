@@ -38,7 +38,12 @@ const slice = createSlice({
       state,
       action: PayloadAction<Pick<AppState, "activatedAt" | "languageTags">>
     ) {
-      Object.assign(state, action.payload);
+      const { activatedAt, languageTags } = action.payload;
+      state.activatedAt = activatedAt;
+      // An equal list keeps its identity, so that no subscriber renders again.
+      if (languageTags.join() !== state.languageTags.join()) {
+        state.languageTags = languageTags;
+      }
     }
   }
 });

@@ -14,7 +14,10 @@ const CONTACTS_DEBOUNCE_MS = 400;
 
 type Cleanup = () => void;
 
-/** Keeps `store` in step with the device. Returns the stop function. */
+/**
+ * Keeps `store` in step with the device. Call it once `startupStatus` is
+ * `ready`. Returns the stop function.
+ */
 export function watchDevice(store: AppStore, services: Services): Cleanup {
   const { dispatch } = store;
   const cleanups = [

@@ -19,8 +19,9 @@ export function followContact<Link extends Recipient>(
   const linkedNumbers = contact ? getContactNumbers(contact) : [];
 
   const current = findCurrentRecipient(link, linkedNumbers, directory);
-  if (current)
+  if (current) {
     return isUpToDate(link, current) ? link : { ...link, ...current };
+  }
 
   const isDeleted = directory.isComplete || contact?.name === link.displayName;
   return isDeleted && !link.isUnavailable
@@ -50,25 +51,29 @@ function findCurrentRecipient(
   const reidentified = findNumber(candidates.filter(hasName));
   if (reidentified) return reidentified;
 
-  const renamed = findNumber(linkedNumbers.filter(hasEntryId));
-  if (renamed) return renamed;
+  // The ids of an unavailable link are free for another contact to take.
+  if (!link.isUnavailable) {
+    const sameEntries = linkedNumbers.filter(hasEntryId);
+    const renamed = findNumber(sameEntries);
+    if (renamed) return renamed;
 
-  // The label guards against an entry id that now names another of the
-  // contact's numbers.
-  const edited = linkedNumbers.find(
-    (entry) =>
-      hasName(entry) && hasEntryId(entry) && entry.phone.label === link.label
-  );
-  if (edited && !link.isUnavailable) {
-    return createRecipient(edited, directory.region);
+    // The label guards against an entry id that now names another of the
+    // contact's numbers.
+    const edited = sameEntries.find(
+      (entry) => hasName(entry) && entry.phone.label === link.label
+    );
+    if (edited) return createRecipient(edited, directory.region);
   }
 
+  // A contact that is only hidden has not been merged into a visible one.
+  if (!directory.isComplete && linkedNumbers.length === 0) return undefined;
+
   // The name guards against another person who shares the number.
-  return findNumber(
-    candidates.filter(({ contact }) =>
-      areNamesCompatible(contact.name, link.displayName)
-    )
-  );
+  const merged = candidates
+    .filter(({ contact }) => areNamesCompatible(contact.name, link.displayName))
+    .flatMap((entry) => findNumber([entry]) ?? []);
+  const names = new Set(merged.map(({ displayName }) => displayName));
+  return names.size === 1 ? merged[0] : undefined;
 }
 
 /**
@@ -98,6 +103,7 @@ function findEntryWithNumber(
 function areNamesCompatible(firstName: string, secondName: string) {
   const firstWords = getNameWords(firstName);
   const secondWords = getNameWords(secondName);
+  if (firstWords.length === 0 || secondWords.length === 0) return false;
   return (
     firstWords.every((word) => secondWords.includes(word)) ||
     secondWords.every((word) => firstWords.includes(word))

@@ -1,5 +1,6 @@
 import { syncGroups } from "store/groups/sync-thunks";
 import type { AppThunk } from "store/types";
+import { removeUntextableNumbers } from "./directory";
 import { accessChanged, contactsRead, contactsReadFailed } from "./slice";
 
 /** Reads the address book and updates the groups from it. Never rejects. */
@@ -33,7 +34,8 @@ function readContacts(): AppThunk<Promise<boolean>> {
     const region = await locale.getRegion().catch(() => null);
     try {
       const access = await source.getAccess();
-      const contacts = await source.list(getState().settings.contactSortOrder);
+      const listed = await source.list(getState().settings.contactSortOrder);
+      const contacts = listed.map(removeUntextableNumbers);
       const stored = getState().contacts;
       const isUnchanged =
         stored.status === "loaded" &&

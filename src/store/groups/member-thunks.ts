@@ -5,8 +5,7 @@ import type { ContactNumber } from "store/contacts/directory";
 import { followContact } from "store/contacts/follow-contact";
 import {
   selectDirectory,
-  selectIsAddressBookComplete,
-  selectRegion
+  selectIsAddressBookComplete
 } from "store/contacts/selectors";
 import type { AppThunk } from "store/types";
 import { commitGroups, withMembers } from "./persistence";
@@ -23,13 +22,18 @@ export function assignContacts(
   { added, removed }: Assignment,
   onProgress?: ProgressListener
 ): AppThunk {
-  return async (dispatch, getState, { createId }) => {
+  // Under the lock, a refresh during the save also follows the added members.
+  return withMembers(async (dispatch, getState, { createId }) => {
     const directory = selectDirectory(getState());
-    const region = selectRegion(getState());
     const members = await mapInChunks(
       added,
       (entry) => {
-        const member = createMember(createId(), groupId, entry, region);
+        const member = createMember(
+          createId(),
+          groupId,
+          entry,
+          directory.region
+        );
         // The address book can be read again between the tick and the save.
         const isCurrent =
           directory.getContact(entry.contact.id) === entry.contact;
@@ -38,14 +42,14 @@ export function assignContacts(
       onProgress
     );
     await dispatch(changeMembers(groupId, members, removed));
-  };
+  });
 }
 
 export function removeMembers(
   groupId: string,
   members: readonly GroupMember[]
 ): AppThunk {
-  return changeMembers(groupId, [], members);
+  return withMembers(changeMembers(groupId, [], members));
 }
 
 /** Undoes `removeMembers`. */
@@ -53,40 +57,51 @@ export function restoreMembers(
   groupId: string,
   members: readonly GroupMember[]
 ): AppThunk {
-  return (dispatch, getState) => {
+  return withMembers((dispatch, getState) => {
     const directory = selectDirectory(getState());
-    const restored = members.map((member) => followContact(member, directory));
+    const restored = excludeMembers(
+      members,
+      selectMembers(getState(), groupId)
+    ).map((member) => followContact(member, directory));
     return dispatch(changeMembers(groupId, restored, []));
-  };
+  });
 }
 
 /** Resolves to the removed members. Removes none without full access. */
 export function removeUnavailableMembers(
   groupId: string
 ): AppThunk<Promise<GroupMember[]>> {
-  return async (dispatch, getState) => {
+  return withMembers(async (dispatch, getState) => {
     if (!selectIsAddressBookComplete(getState())) return [];
     const members = selectMembers(getState(), groupId).filter(
       (member) => member.isUnavailable
     );
-    await dispatch(removeMembers(groupId, members));
+    await dispatch(changeMembers(groupId, [], members));
     return members;
-  };
+  });
 }
 
-/** Does nothing if the group was deleted in the meantime. */
+/**
+ * Does nothing if the group was deleted in the meantime. Call it inside
+ * `withMembers`.
+ */
 function changeMembers(
   groupId: string,
   added: readonly GroupMember[],
   removed: readonly GroupMember[]
 ): AppThunk {
-  return withMembers(async (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const group = selectGroup(getState(), groupId);
     if (!group) return;
-    const replacedIds = new Set([...added, ...removed].map(({ id }) => id));
-    const kept = selectMembers(getState(), groupId).filter(
-      (member) => !replacedIds.has(member.id)
-    );
+    const kept = excludeMembers(selectMembers(getState(), groupId), removed);
     await dispatch(commitGroups([{ group, members: [...kept, ...added] }]));
-  });
+  };
+}
+
+function excludeMembers(
+  members: readonly GroupMember[],
+  excluded: readonly GroupMember[]
+) {
+  const excludedIds = new Set(excluded.map(({ id }) => id));
+  return members.filter(({ id }) => !excludedIds.has(id));
 }

@@ -2,6 +2,7 @@ import { chunkItems } from "core/collections";
 import type {
   BatchStatus,
   Recipient,
+  Send,
   SendBatch,
   SendRecord,
   SendStatus
@@ -42,6 +43,24 @@ export function findNextBatch(batches: readonly SendBatch[]) {
 /** The exact text that the composer of `batch` receives. */
 export function getBatchBody(record: SendRecord, batch: SendBatch) {
   return personalizeBody(record.body, batch.recipients[0]?.firstName ?? "");
+}
+
+export function getBatchNumbers(batch: SendBatch) {
+  return batch.recipients
+    .filter(isAvailable)
+    .map((recipient) => recipient.phoneNumber);
+}
+
+/** Whether both sends give the same composers for the same group. */
+export function isSameSend(first: Send, second: Send) {
+  const serializeSend = ({ record, batches }: Send) =>
+    JSON.stringify([
+      record.groupId,
+      record.mode,
+      record.body,
+      batches.map(getBatchNumbers)
+    ]);
+  return serializeSend(first) === serializeSend(second);
 }
 
 export function setBatchStatus(
@@ -97,16 +116,22 @@ export function followPendingBatches(
   batches: readonly SendBatch[],
   directory: Directory
 ): SendBatch[] {
-  const usedNumbers = new Set(
-    batches.flatMap((batch) =>
-      batch.recipients.map(({ phoneNumber }) => phoneNumber)
-    )
-  );
+  const followedRecipients = new Map<Recipient, Recipient>();
+  const usedNumbers = new Set<string>();
+  for (const { status, recipients } of batches) {
+    for (const recipient of recipients.filter(isAvailable)) {
+      const current =
+        status === "pending" ? followContact(recipient, directory) : recipient;
+      followedRecipients.set(recipient, current);
+      if (isAvailable(current) && !hasNewNumber(recipient, current)) {
+        usedNumbers.add(current.phoneNumber);
+      }
+    }
+  }
 
   function followRecipient(recipient: Recipient): Recipient {
-    if (recipient.isUnavailable) return recipient;
-    const current = followContact(recipient, directory);
-    if (current.phoneNumber === recipient.phoneNumber) return current;
+    const current = followedRecipients.get(recipient) ?? recipient;
+    if (!hasNewNumber(recipient, current)) return current;
     if (usedNumbers.has(current.phoneNumber)) {
       return { ...recipient, isUnavailable: true };
     }
@@ -124,4 +149,8 @@ export function followPendingBatches(
     const status = recipients.some(isAvailable) ? "pending" : "unavailable";
     return { ...batch, recipients, status };
   });
+}
+
+function hasNewNumber(previous: Recipient, current: Recipient) {
+  return current.phoneNumber !== previous.phoneNumber;
 }

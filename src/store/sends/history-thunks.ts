@@ -10,8 +10,8 @@ import type { AppThunk } from "store/types";
 import {
   historyLoadFailed,
   historyPageLoaded,
-  sendActivated,
   sendDeleted,
+  sendRestored,
   unfinishedRecordsLoaded
 } from "./slice";
 
@@ -59,12 +59,14 @@ export function deleteSend(sendId: string): AppThunk<Promise<Send>> {
     });
 }
 
+/** Does nothing if the send exists, since it may have progressed. */
 export function restoreSend(send: Send): AppThunk {
-  return (dispatch, _getState, { database, locks }) =>
+  return (dispatch, getState, { database, locks }) =>
     locks.sends.runExclusive(async () => {
-      const stored = await database.write((queries) =>
+      if (getState().sends.recordsById[send.record.id]) return;
+      const { record } = await database.write((queries) =>
         writeSend(queries, send)
       );
-      dispatch(sendActivated(stored));
+      dispatch(sendRestored(record));
     });
 }

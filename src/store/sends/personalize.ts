@@ -6,17 +6,21 @@ export const NAME_TOKEN = "{name}";
 /** Also matches the token as keyboards alter it: `{Name}`, `{ name }`, `｛name｝`. */
 const TOKEN_SOURCE = String.raw`[{｛] ?name ?[}｝]`;
 const TOKEN = new RegExp(`(${TOKEN_SOURCE})`, "gi");
+/** A token with its Japanese or Korean honorific, which cannot stand alone. */
+const ADDRESS = `${TOKEN_SOURCE}(?: ?(?:さん|さま|様|ちゃん|くん|님|씨)へ?)?`;
+const COMMAS = ",，、،";
+const PUNCTUATION = `${COMMAS}.。!！?？؟:：;；`;
 /** A token that opens a line or a sentence, and the letter that follows it. */
 const LEADING_TOKEN = new RegExp(
-  String.raw`(^|[.!?] +)${TOKEN_SOURCE}[,，、،:：;!！.。–—-]* *(\p{L}?)`,
+  String.raw`(^ *|[.!?؟] +|[。！？¡¿] *)${ADDRESS} ?[${PUNCTUATION}–—-]* *(\p{L}?)`,
   "gimu"
 );
 /** A token with the separators that only served to introduce it. */
 const TRAILING_TOKEN = new RegExp(
-  String.raw`[,，、،]? ?${TOKEN_SOURCE}(?=[,，、،.。!！?？؟:：;)]|$)`,
+  `[${COMMAS}]? ?${ADDRESS}(?=[${PUNCTUATION})]|$)`,
   "gim"
 );
-const INNER_TOKEN = new RegExp(`${TOKEN_SOURCE} ?`, "gi");
+const INNER_TOKEN = new RegExp(`${ADDRESS} ?`, "gi");
 
 export function hasNameToken(body: string) {
   return body.search(TOKEN) !== -1;

@@ -61,6 +61,9 @@ const slice = createSlice({
         state.activeSend = null;
       }
     },
+    sendRestored(state, action: PayloadAction<SendRecord>) {
+      addRecords(state, [action.payload]);
+    },
     composerToggled(state, action: PayloadAction<boolean>) {
       state.isComposerOpen = action.payload;
     }
@@ -82,5 +85,6 @@ export const {
   historyPageLoaded,
   sendActivated,
   sendDeleted,
+  sendRestored,
   unfinishedRecordsLoaded
 } = slice.actions;

@@ -3,20 +3,25 @@ import type {
   BatchStatus,
   Send,
   SendBatch,
+  SendRecord,
   SendStatus
 } from "core/database/schema";
 import { writeSend } from "core/database/send-repository";
-import { getSendableRecipients, isAvailable } from "store/contacts/recipients";
+import { getSendableRecipients } from "store/contacts/recipients";
 import { selectDirectory } from "store/contacts/selectors";
+import { refreshContacts } from "store/contacts/thunks";
 import { PremiumRequiredError } from "store/premium/limits";
 import { selectExcessRecipientCount } from "store/premium/selectors";
 import type { RootState } from "store/root-reducer";
 import type { AppThunk } from "store/types";
 import {
+  countRecipients,
   createBatches,
   findNextBatch,
   followPendingBatches,
   getBatchBody,
+  getBatchNumbers,
+  isSameSend,
   setBatchStatus,
   summarizeBatches,
   UNSENT_STATUSES
@@ -32,10 +37,13 @@ export interface BatchResult {
   status: SendStatus;
 }
 
-/** Stores the send with every batch pending. Opens no composer. */
+/**
+ * Stores the send with every batch pending. Opens no composer. A repeated call,
+ * before the first composer has closed, resolves to the same send.
+ */
 export function createSend(draft: SendDraft): AppThunk<Promise<Send>> {
   return (dispatch, getState, { createId, locks }) =>
-    locks.sends.runExclusive(() => {
+    locks.sends.runExclusive(async () => {
       const recipients = getSendableRecipients(draft.recipients);
       assertWithinLimit(getState(), recipients.length);
       const error = getDraftError({ ...draft, recipients });
@@ -53,13 +61,16 @@ export function createSend(draft: SendDraft): AppThunk<Promise<Send>> {
         createdAt: Date.now(),
         ...summarizeBatches(batches)
       };
-      return dispatch(commitSend({ record, batches }, []));
+      const send = { record, batches };
+      return (
+        findRepeatedSend(getState(), send) ?? dispatch(commitSend(send, []))
+      );
     });
 }
 
 /** Makes the send active, with its pending recipients up to date. */
 export function refreshSend(sendId: string) {
-  return updateBatches(sendId, ({ batches }) => batches);
+  return updateBatches(sendId, (batches) => batches);
 }
 
 /**
@@ -74,20 +85,18 @@ export function openNextComposer(
     if (getState().sends.isComposerOpen) return undefined;
     dispatch(composerToggled(true));
     try {
-      const { record, batches } = await dispatch(refreshSend(sendId));
-      assertWithinLimit(getState(), record.recipientCount);
-      const batch = findNextBatch(batches);
-      if (!batch) return undefined;
+      // Until the first read ends, a stored number can be out of date.
+      if (getState().contacts.status === "loading") {
+        await dispatch(refreshContacts());
+      }
+      const claim = await dispatch(claimNextBatch(sendId));
+      if (!claim) return undefined;
 
-      const { batchIndex, recipients } = batch;
-      await dispatch(changeBatchStatus(sendId, batchIndex, "unconfirmed"));
-      const phoneNumbers = recipients
-        .filter(isAvailable)
-        .map((recipient) => recipient.phoneNumber);
+      const { record, batch } = claim;
       const status = await sms
-        .open(phoneNumbers, getBatchBody(record, batch))
+        .open(getBatchNumbers(batch), getBatchBody(record, batch))
         .catch(() => "failed" as const);
-      return { batchIndex, status };
+      return { batchIndex: batch.batchIndex, status };
     } finally {
       dispatch(composerToggled(false));
     }
@@ -95,7 +104,11 @@ export function openNextComposer(
 }
 
 export function recordBatchResult(sendId: string, result: BatchResult) {
-  return changeBatchStatus(sendId, result.batchIndex, result.status);
+  return changeStatuses(
+    sendId,
+    (batch) => batch.batchIndex === result.batchIndex,
+    result.status
+  );
 }
 
 export function skipBatch(sendId: string, batchIndex: number) {
@@ -132,47 +145,76 @@ export function requeueUnsentBatches(sendId: string) {
   );
 }
 
-function changeBatchStatus(
-  sendId: string,
-  batchIndex: number,
-  status: BatchStatus
-) {
-  return changeStatuses(
-    sendId,
-    (batch) => batch.batchIndex === batchIndex,
-    status
-  );
-}
-
 function changeStatuses(
   sendId: string,
   isTarget: (batch: SendBatch) => boolean,
   status: BatchStatus
 ) {
-  return updateBatches(sendId, ({ batches }) =>
+  return updateBatches(sendId, (batches) =>
     setBatchStatus(batches, isTarget, status)
   );
 }
 
 function updateBatches(
   sendId: string,
-  getBatches: (send: Send) => SendBatch[]
+  getBatches: (batches: SendBatch[]) => SendBatch[]
 ): AppThunk<Promise<Send>> {
   return (dispatch, getState, { locks }) =>
     locks.sends.runExclusive(async () => {
-      const activeSend = selectActiveSend(getState(), sendId);
-      const stored = activeSend ?? (await dispatch(fetchSend(sendId)));
+      const stored = await dispatch(activateSend(sendId));
       const batches = followPendingBatches(
-        getBatches(stored),
+        getBatches(stored.batches),
         selectDirectory(getState())
       );
-      if (getChangedItems(stored.batches, batches).length === 0) {
-        if (!activeSend) dispatch(sendActivated(stored));
-        return stored;
-      }
-      const record = { ...stored.record, ...summarizeBatches(batches) };
-      return dispatch(commitSend({ record, batches }, stored.batches));
+      return dispatch(commitBatches(stored, batches));
     });
+}
+
+/**
+ * Finds the next pending batch and stores it as `unconfirmed` under one hold of
+ * the lock, so that a batch that is skipped meanwhile is never opened.
+ */
+function claimNextBatch(
+  sendId: string
+): AppThunk<Promise<{ record: SendRecord; batch: SendBatch } | undefined>> {
+  return (dispatch, getState, { locks }) =>
+    locks.sends.runExclusive(async () => {
+      const stored = await dispatch(activateSend(sendId));
+      const batches = followPendingBatches(
+        stored.batches,
+        selectDirectory(getState())
+      );
+      const batch = findNextBatch(batches);
+      if (batch) assertWithinLimit(getState(), countRecipients(batches));
+      const { record } = await dispatch(
+        commitBatches(
+          stored,
+          setBatchStatus(batches, (other) => other === batch, "unconfirmed")
+        )
+      );
+      return batch && { record, batch };
+    });
+}
+
+function activateSend(sendId: string): AppThunk<Promise<Send>> {
+  return async (dispatch, getState) => {
+    const activeSend = selectActiveSend(getState(), sendId);
+    if (activeSend) return activeSend;
+    const send = await dispatch(fetchSend(sendId));
+    dispatch(sendActivated(send));
+    return send;
+  };
+}
+
+function commitBatches(
+  stored: Send,
+  batches: SendBatch[]
+): AppThunk<Promise<Send>> {
+  return async (dispatch) => {
+    if (getChangedItems(stored.batches, batches).length === 0) return stored;
+    const record = { ...stored.record, ...summarizeBatches(batches) };
+    return dispatch(commitSend({ record, batches }, stored.batches));
+  };
 }
 
 function commitSend(
@@ -186,6 +228,18 @@ function commitSend(
     dispatch(sendActivated(stored));
     return stored;
   };
+}
+
+/** The active send, if it equals `send` and has no composer result yet. */
+function findRepeatedSend({ sends }: RootState, send: Send) {
+  const { activeSend, isComposerOpen } = sends;
+  const hasNoResult = activeSend?.batches.every(
+    ({ status }) =>
+      status === "pending" || (isComposerOpen && status === "unconfirmed")
+  );
+  return activeSend && hasNoResult && isSameSend(activeSend, send)
+    ? activeSend
+    : undefined;
 }
 
 function assertWithinLimit(state: RootState, recipientCount: number) {

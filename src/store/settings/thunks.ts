@@ -20,14 +20,15 @@ export function changeContactSortOrder(sortOrder: ContactSortOrder): AppThunk {
  * is never repeated. Persisted settings must be flushed first.
  */
 export function applyLayoutDirection(): AppThunk {
-  return async (_dispatch, getState, { locale, storage }) => {
-    const direction = getDirection(selectLanguage(getState()));
-    const isRightToLeft = direction === "rtl";
-    if (locale.isRightToLeft() === isRightToLeft) {
-      await storage.removeItem(RELOAD_MARKER_KEY);
-    } else if ((await storage.getItem(RELOAD_MARKER_KEY)) !== direction) {
-      await storage.setItem(RELOAD_MARKER_KEY, direction);
-      await locale.reloadWithDirection(isRightToLeft);
-    }
-  };
+  return (_dispatch, getState, { locale, locks, storage }) =>
+    locks.direction.runExclusive(async () => {
+      const direction = getDirection(selectLanguage(getState()));
+      const isRightToLeft = direction === "rtl";
+      if (locale.isRightToLeft() === isRightToLeft) {
+        await storage.removeItem(RELOAD_MARKER_KEY);
+      } else if ((await storage.getItem(RELOAD_MARKER_KEY)) !== direction) {
+        await storage.setItem(RELOAD_MARKER_KEY, direction);
+        await locale.reloadWithDirection(isRightToLeft);
+      }
+    });
 }

@@ -30,7 +30,13 @@ export function toCountryCode(region: string | null): CountryCode | undefined {
   return isSupportedCountry(countryCode, metadata) ? countryCode : undefined;
 }
 
-export function getDialingPrefixes(countryCode: CountryCode): DialingPrefixes {
+export function getDialingPrefixes(
+  region: string | null
+): DialingPrefixes | undefined {
+  const countryCode = toCountryCode(region);
+  if (countryCode === undefined) {
+    return undefined;
+  }
   const numberingPlans = new Metadata(metadata);
   numberingPlans.selectNumberingPlan(countryCode);
   // The library's type declarations omit `nationalPrefix`.
@@ -59,6 +65,12 @@ export function parseDialString(
   );
 }
 
+function hasNationalPrefix(phoneNumber: PhoneNumber): boolean {
+  return (
+    toDialString(phoneNumber.formatNational()) !== phoneNumber.nationalNumber
+  );
+}
+
 /**
  * Returns the number that `dialString` reaches from `region`, or undefined
  * for an invalid number, a short code or a number without its area code.
@@ -73,13 +85,14 @@ export function parseValidNumber(
   if (phoneNumber === undefined || numberType === undefined) {
     return undefined;
   }
-  // In Germany the local number 2345678 also reads as 0234 5678, a landline in
-  // another city. Only a mobile number is unambiguous without its prefix.
-  const isMobile =
-    numberType.endsWith("MOBILE") && dialString.length > MAX_SHORT_CODE_LENGTH;
-  const isAmbiguous =
-    !isMobile &&
-    dialString === phoneNumber.nationalNumber &&
-    dialString !== toDialString(phoneNumber.formatNational());
+  if (dialString !== phoneNumber.nationalNumber) {
+    return phoneNumber;
+  }
+  // Without a prefix, Germany's local number 2345678 also reads as 0234 5678,
+  // a landline in another city, and so do many short codes.
+  const isShort = dialString.length <= MAX_SHORT_CODE_LENGTH;
+  const isAmbiguous = numberType.endsWith("MOBILE")
+    ? isShort && hasNationalPrefix(phoneNumber)
+    : isShort || hasNationalPrefix(phoneNumber);
   return isAmbiguous ? undefined : phoneNumber;
 }

@@ -16,10 +16,10 @@ const SEGMENT_CAPACITY = {
 /** The default alphabet and the extension table of 3GPP TS 23.038. */
 const NOT_GSM7 = /[^\n\f\r -_a-~¡£¤¥§¿ÄÅÆÇÉÑÖØÜßàäåæèéìñòöøùüΓΔΘΛΞΠΣΦΨΩ€]/;
 const GSM7_EXTENSION_CHARACTERS = /[\f[\\\]^{|}~€]/g;
-const GSM7_ESCAPE = "\x1b";
 
-/** The first code unit of a two-unit character, in either encoding. */
-const LEADING_CODE_UNIT = /[\x1b\ud800-\udbff]/;
+/** An extension character takes two code units, exactly as a surrogate pair. */
+const SURROGATE_PAIR = "\ud800\udc00";
+const HIGH_SURROGATE = /[\ud800-\udbff]/;
 
 function countEncodedSegments(
   codeUnits: string,
@@ -32,7 +32,7 @@ function countEncodedSegments(
   let segmentStart = 0;
   while (codeUnits.length - segmentStart > capacity.multipart) {
     segmentStart += capacity.multipart;
-    if (LEADING_CODE_UNIT.test(codeUnits.charAt(segmentStart - 1))) {
+    if (HIGH_SURROGATE.test(codeUnits.charAt(segmentStart - 1))) {
       segmentStart -= 1;
     }
     segmentCount += 1;
@@ -48,7 +48,7 @@ export function countSegments(text: string): SegmentInfo {
   const encoding = NOT_GSM7.test(text) ? "unicode" : "gsm7";
   const codeUnits =
     encoding === "gsm7"
-      ? text.replace(GSM7_EXTENSION_CHARACTERS, `${GSM7_ESCAPE}$&`)
+      ? text.replace(GSM7_EXTENSION_CHARACTERS, SURROGATE_PAIR)
       : text;
   return {
     encoding,

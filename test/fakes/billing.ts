@@ -1,11 +1,18 @@
 import type { Billing, Entitlement } from "core/services/billing";
-import { createEmitter, createFakeState, type FakeState } from "./fake-state";
+import {
+  createEmitter,
+  createFakeState,
+  waitForState,
+  type FakeState
+} from "./fake-state";
 
 export interface BillingState {
   price: string;
   isPriceFailing: boolean;
   /** While false, every `Billing` method rejects. */
   isReachable: boolean;
+  /** While true, every request waits. */
+  isPaused: boolean;
   purchaseOutcome: "success" | "cancel" | "failure" | "pending";
   /**
    * - `restorable`: the account has paid, but `isPremiumActive` reports the
@@ -32,6 +39,7 @@ export function createFakeBilling(
     price: "$4.99",
     isPriceFailing: false,
     isReachable: true,
+    isPaused: false,
     purchaseOutcome: "success",
     ownership: "none",
     ...initialState
@@ -40,8 +48,9 @@ export function createFakeBilling(
   const entitlementEvents = createEmitter<Entitlement>();
   const calls: BillingRequest[] = [];
 
-  function startRequest(name: BillingRequest) {
+  async function startRequest(name: BillingRequest) {
     calls.push(name);
+    await waitForState(state, ({ isPaused }) => !isPaused);
     if (!getState().isReachable) {
       throw new Error(`${name} failed: isReachable is false`);
     }
@@ -63,14 +72,14 @@ export function createFakeBilling(
     getListenerCount: entitlementEvents.getListenerCount,
 
     async getPrice() {
-      startRequest("getPrice");
+      await startRequest("getPrice");
       if (getState().isPriceFailing) {
         throw new Error("getPrice failed: isPriceFailing is true");
       }
       return getState().price;
     },
     async buy() {
-      startRequest("buy");
+      await startRequest("buy");
       const { ownership, purchaseOutcome } = getState();
       const isPaid = ownership === "owned" || ownership === "restorable";
       if (purchaseOutcome === "cancel") return { outcome: "cancelled" };
@@ -85,14 +94,14 @@ export function createFakeBilling(
       return { outcome: "purchased", ...getEntitlement() };
     },
     async restore() {
-      startRequest("restore");
+      await startRequest("restore");
       if (getState().ownership === "restorable") {
         setState({ ownership: "owned" });
       }
       return getEntitlement();
     },
     async isPremiumActive() {
-      startRequest("isPremiumActive");
+      await startRequest("isPremiumActive");
       return getEntitlement();
     },
 

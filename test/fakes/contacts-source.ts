@@ -10,7 +10,12 @@ import {
   type AddressBookChange
 } from "./address-book";
 import type { System } from "./device-info";
-import { createEmitter, createFakeState, type FakeState } from "./fake-state";
+import {
+  createEmitter,
+  createFakeState,
+  waitForState,
+  type FakeState
+} from "./fake-state";
 
 export type PromptAnswer = Exclude<ContactsAccess, "undetermined">;
 
@@ -78,19 +83,8 @@ export function createFakeContactsSource(
     return access === "granted" || sharedContactIds.includes(contactId);
   }
 
-  async function waitUntil(predicate: (state: ContactsState) => boolean) {
-    if (predicate(getState())) return;
-    await new Promise<void>((resolve) => {
-      const unsubscribe = state.subscribeToState(() => {
-        if (!predicate(getState())) return;
-        unsubscribe();
-        resolve();
-      });
-    });
-  }
-
   async function startRead() {
-    await waitUntil(({ isReadPaused }) => !isReadPaused);
+    await waitForState(state, ({ isReadPaused }) => !isReadPaused);
     if (getState().isReadFailing) {
       throw new Error("The contacts read failed: isReadFailing is true");
     }
@@ -120,7 +114,7 @@ export function createFakeContactsSource(
       promptCount += 1;
       setState({ openDialog: "prompt" });
       if (promptAnswer !== "manual") answerPrompt(promptAnswer);
-      await waitUntil(({ openDialog }) => openDialog === null);
+      await waitForState(state, ({ openDialog }) => openDialog === null);
       return getState().access;
     },
     async presentAccessPicker() {
@@ -130,7 +124,7 @@ export function createFakeContactsSource(
       }
       setState({ openDialog: "picker" });
       if (pickerAnswer !== "manual") closePicker(pickerAnswer);
-      await waitUntil(({ openDialog }) => openDialog === null);
+      await waitForState(state, ({ openDialog }) => openDialog === null);
     },
     async list(sortOrder) {
       listCount += 1;

@@ -25,6 +25,21 @@ export interface FakeState<State> {
   subscribeToState(listener: () => void): () => void;
 }
 
+/** Resolves once `predicate` holds for the state of `fake`. */
+export async function waitForState<State>(
+  fake: FakeState<State>,
+  predicate: (state: State) => boolean
+): Promise<void> {
+  if (predicate(fake.getState())) return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = fake.subscribeToState(() => {
+      if (!predicate(fake.getState())) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function createFakeState<State extends object>(
   initialState: State
 ): FakeState<State> {

@@ -56,6 +56,8 @@ async function createClient(connection: DatabaseConnection): Promise<Client> {
       const rows = await connection.query(statement, parameters);
       return { rows: method === "get" ? (rows[0] ?? []) : rows };
     },
+    // The driver reads `casing` only from its third argument.
+    undefined,
     { casing: "snake_case" }
   );
   return { connection, queries };

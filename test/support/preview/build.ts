@@ -2,7 +2,7 @@ import { execFile } from "node:child_process";
 import path from "node:path";
 import { promisify } from "node:util";
 
-const REPOSITORY_DIRECTORY = path.resolve(__dirname, "../../..");
+const DEV_DIRECTORY = path.resolve(__dirname, "../../../dev");
 
 /** Exports the dev entry as a minified production build for the browser. */
 export async function exportPreview(outputDirectory: string): Promise<void> {
@@ -10,11 +10,11 @@ export async function exportPreview(outputDirectory: string): Promise<void> {
     process.execPath,
     [
       require.resolve("expo/bin/cli"),
-      ...["export", "dev", "--platform", "web"],
+      ...["export", "--platform", "web"],
       ...["--output-dir", outputDirectory]
     ],
     {
-      cwd: REPOSITORY_DIRECTORY,
+      cwd: DEV_DIRECTORY,
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" }
     }
   );

@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
-import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps
+} from "@react-navigation/native-stack";
 import type { Recipient, SendMode } from "./database/schema";
 import type { FaqTopic } from "./i18n/translations";
 
@@ -36,3 +39,5 @@ export type PageProps<Route extends keyof StackParams> = NativeStackScreenProps<
   StackParams,
   Route
 >;
+
+export type StackNavigation = NativeStackNavigationProp<StackParams>;

@@ -30,9 +30,11 @@ const SHARED_COLORS = {
 export const LIGHT_COLORS = {
   ...SHARED_COLORS,
   page: "#FFFFFF",
+  /** A page whose content sits on `surfaceRaised` cards. */
+  tintedPage: "#FAFAFA",
   surfaceSecondary: "#FAFAFA",
   surfaceTertiary: "#F4F4F5",
-  /** A drawer, which must stand out from the dimmed page. */
+  /** Drawers and cards. */
   surfaceRaised: "#FFFFFF",
   selectedSegment: "#FFFFFF",
   textPrimary: "#1A1A1E",
@@ -58,6 +60,7 @@ export type Colors = typeof LIGHT_COLORS;
 export const DARK_COLORS: Colors = {
   ...SHARED_COLORS,
   page: "#131316",
+  tintedPage: "#131316",
   surfaceSecondary: "#1A1A1E",
   surfaceTertiary: "#26272B",
   surfaceRaised: "#1A1A1E",

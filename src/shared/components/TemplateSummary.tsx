@@ -1,0 +1,19 @@
+import { View } from "react-native";
+import type { Template } from "core/database/schema";
+import { collapseWhitespace } from "shared/utils/text-schema";
+import { Text } from "./Text";
+import { useRowStyles } from "./row-styles";
+
+export function TemplateSummary({ template }: { template: Template }) {
+  const rowStyles = useRowStyles();
+  return (
+    <View style={rowStyles.fill}>
+      <Text weight="medium" numberOfLines={1}>
+        {template.title}
+      </Text>
+      <Text size="sm" emphasis="tertiary" numberOfLines={2}>
+        {collapseWhitespace(template.body)}
+      </Text>
+    </View>
+  );
+}

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { selectMembers } from "store/groups/selectors";
 import { COMMANDS, launchWithModel } from "test/support/store/group-model";
 import {

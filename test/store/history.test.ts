@@ -2,6 +2,7 @@ import { deleteGroup, renameGroup } from "store/groups/thunks";
 import {
   deleteSend,
   fetchSend,
+  HISTORY_PAGE_SIZE,
   loadHistoryPage,
   restoreSend
 } from "store/sends/history-thunks";
@@ -42,8 +43,8 @@ describe("paging", () => {
   });
 
   test("the pages list each send once, newest first", async () => {
-    const { app, sendIds } = await launchWithHistory(65);
-    expect(getHistoryIds(app)).toEqual(sendIds.slice(0, 30));
+    const { app, sendIds } = await launchWithHistory(2 * HISTORY_PAGE_SIZE + 5);
+    expect(getHistoryIds(app)).toEqual(sendIds.slice(0, HISTORY_PAGE_SIZE));
     await app.dispatch(loadHistoryPage());
     await app.dispatch(loadHistoryPage());
     expect(getHistoryIds(app)).toEqual(sendIds);
@@ -51,18 +52,19 @@ describe("paging", () => {
   });
 
   test("a new send and a deletion between pages lose no entry", async () => {
-    const { app, sendIds } = await launchWithHistory(40);
+    const { app, sendIds } = await launchWithHistory(HISTORY_PAGE_SIZE + 5);
+    const cursorId = sendIds[HISTORY_PAGE_SIZE - 1];
     const newSendId = await app.createGroupSend();
-    await app.dispatch(deleteSend(sendIds[29]));
+    await app.dispatch(deleteSend(cursorId));
     await app.dispatch(loadHistoryPage());
     expect(getHistoryIds(app)).toEqual([
       newSendId,
-      ...sendIds.filter((id) => id !== sendIds[29])
+      ...sendIds.filter((id) => id !== cursorId)
     ]);
   });
 
   test("a page that failed can be loaded again", async () => {
-    const { app, sendIds } = await launchWithHistory(31);
+    const { app, sendIds } = await launchWithHistory(HISTORY_PAGE_SIZE + 1);
     app.services.database.failStatement(1);
     await app.dispatch(loadHistoryPage());
     expect(app.getState().sends.historyStatus).toBe("failed");

@@ -5,15 +5,26 @@ import type { Queries } from "./database";
 import { groupMembers, groups, settings } from "./schema";
 import type { Group, GroupMember } from "./schema";
 
+const MEMBER_PAGE_SIZE = 1000;
+
 export function readGroups(queries: Queries): Promise<Group[]> {
   return queries.select().from(groups);
 }
 
-export function readMembers(queries: Queries): Promise<GroupMember[]> {
-  return queries
-    .select()
-    .from(groupMembers)
-    .orderBy(sql`rowid`);
+/** Reads in pages, so that mapping the rows never blocks the screen for long. */
+export async function readMembers(queries: Queries): Promise<GroupMember[]> {
+  const members: GroupMember[] = [];
+  let page: GroupMember[];
+  do {
+    page = await queries
+      .select()
+      .from(groupMembers)
+      .orderBy(sql`rowid`)
+      .limit(MEMBER_PAGE_SIZE)
+      .offset(members.length);
+    members.push(...page);
+  } while (page.length === MEMBER_PAGE_SIZE);
+  return members;
 }
 
 export async function readImportDone(queries: Queries): Promise<boolean> {

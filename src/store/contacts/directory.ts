@@ -56,13 +56,3 @@ export function createDirectory(
 export function getContactNumbers(contact: DeviceContact): ContactNumber[] {
   return contact.phoneNumbers.map((phone) => ({ contact, phone }));
 }
-
-/** Removes email addresses, service codes and other entries with no number. */
-export function removeUntextableNumbers(contact: DeviceContact): DeviceContact {
-  if (contact.phoneNumbers.every(isTextable)) return contact;
-  return { ...contact, phoneNumbers: contact.phoneNumbers.filter(isTextable) };
-}
-
-function isTextable(phone: DevicePhoneNumber) {
-  return toDialString(phone.number) !== "";
-}

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createNumber, createRecipients } from "test/support/store/contacts";
 import { createDirectory } from "./directory";
 import { followContact } from "./follow-contact";

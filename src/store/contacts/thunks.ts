@@ -1,6 +1,6 @@
 import { syncGroups } from "store/groups/sync-thunks";
 import type { AppThunk } from "store/types";
-import { removeUntextableNumbers } from "./directory";
+import { areContactListsEqual, removeUntextableNumbers } from "./contact-list";
 import { accessChanged, contactsRead, contactsReadFailed } from "./slice";
 
 /** Reads the address book and updates the groups from it. Never rejects. */
@@ -41,7 +41,7 @@ function readContacts(): AppThunk<Promise<boolean>> {
         stored.status === "loaded" &&
         stored.access === access &&
         stored.region === region &&
-        JSON.stringify(stored.contacts) === JSON.stringify(contacts);
+        areContactListsEqual(stored.contacts, contacts);
       if (isUnchanged) return false;
       dispatch(contactsRead({ access, contacts, region }));
     } catch {

@@ -25,7 +25,7 @@ const initialState: GroupsState = {
   hasSyncFailed: false
 };
 
-// Member lists are frozen on entry, because Immer does not traverse them then.
+// Large values are frozen on entry, because Immer does not traverse them then.
 const slice = createSlice({
   name: "groups",
   initialState,
@@ -35,8 +35,8 @@ const slice = createSlice({
       action: PayloadAction<{ groups: Group[]; importDone: boolean }>
     ) {
       const { groups, importDone } = action.payload;
-      state.groupsById = Object.fromEntries(
-        groups.map((group) => [group.id, group])
+      state.groupsById = freeze(
+        Object.fromEntries(groups.map((group) => [group.id, group]))
       );
       state.importDone = importDone;
     },

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createDirectory } from "store/contacts/directory";
 import { createTypedRecipient } from "store/contacts/recipients";
 import { createContact } from "test/fakes/address-book";

@@ -15,7 +15,7 @@ import {
   unfinishedRecordsLoaded
 } from "./slice";
 
-const HISTORY_PAGE_SIZE = 30;
+export const HISTORY_PAGE_SIZE = 20;
 
 export function loadUnfinishedSends(): AppThunk {
   return async (dispatch, _getState, { database }) => {

@@ -34,6 +34,6 @@ export const selectTemplateSearchIndex = createSelector(
   [selectTemplates],
   (templates) =>
     createSearchIndex(templates, {
-      getText: ({ title, body }) => `${title}\n${body}`
+      getText: ({ title, body }) => `${title} ${body}`
     })
 );

@@ -10,6 +10,8 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const CONTROL_SIZE = 20;
+/** A longer message takes the whole width, with the action below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 64;
 
 export interface Action {
   label: string;
@@ -46,7 +48,14 @@ export function Banner({
     >
       <Icon name={icon} size={18} color={text} />
       <View style={styles.content}>
-        <Text size="sm" color={text} style={styles.message}>
+        <Text
+          size="sm"
+          color={text}
+          style={[
+            styles.message,
+            message.length > MAX_INLINE_MESSAGE_LENGTH && styles.longMessage
+          ]}
+        >
           {message}
         </Text>
         {action && (
@@ -95,6 +104,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  longMessage: { flexBasis: "100%" },
   action: { maxWidth: "100%" },
   dismiss: { marginStart: spacing.md, padding: 1 }
 });

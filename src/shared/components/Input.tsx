@@ -1,3 +1,4 @@
+import { use, useEffect, useRef } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import type { TextInputProps } from "react-native";
 import { useTranslation } from "core/i18n/use-translation";
@@ -7,13 +8,23 @@ import {
   TEXT_SIZES
 } from "core/theme/typography";
 import { useColors } from "core/theme/use-theme";
+import { IsDrawerOpeningContext } from "./drawer/use-drawer";
 
 /** A text input with the app's font and direction, and no frame. */
-export function Input({ style, ...props }: TextInputProps) {
+export function Input({ style, autoFocus = false, ...props }: TextInputProps) {
   const colors = useColors();
   const { language, isRightToLeft } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+
+  // The keyboard must not resize a drawer that is still sliding into view.
+  const isDrawerOpening = use(IsDrawerOpeningContext);
+  useEffect(() => {
+    if (autoFocus && !isDrawerOpening) inputRef.current?.focus();
+  }, [autoFocus, isDrawerOpening]);
+
   return (
     <TextInput
+      ref={inputRef}
       placeholderTextColor={colors.textPlaceholder}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}

@@ -41,7 +41,7 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
   const rowStyles = useRowStyles();
   const colors = useColors();
   const region = useAppSelector(selectRegion);
-  const { formatName, formatNumber } = useRecipientFormat();
+  const { formatLabel, formatName, formatNumber } = useRecipientFormat();
 
   const entries = getContactNumbers(contact);
   const firstRecipient = entries[0] && createRecipient(entries[0], region);
@@ -54,9 +54,10 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
 
   function getSubtitle() {
     if (!firstRecipient) return t("contacts.noNumber");
-    return entries.length > 1
-      ? t("counts.numbers", { count: entries.length })
-      : formatNumber(firstRecipient.phoneNumber);
+    if (entries.length > 1)
+      return t("counts.numbers", { count: entries.length });
+    const number = formatNumber(firstRecipient.phoneNumber);
+    return number === name ? formatLabel(firstRecipient) : number;
   }
 
   return (

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "core/i18n/use-translation";
 import { ANIMATION_DURATION_MS, radius, spacing } from "core/theme/metrics";
 import { createThemedStyles } from "core/theme/use-theme";
+import { IsDrawerOpeningContext } from "./use-drawer";
 import type { DrawerOptions, RenderDrawer } from "./use-drawer";
 
 const TALL_SNAP_POINTS = ["100%"];
@@ -30,6 +31,7 @@ export function Drawer({ render, onClosed, isTall = false }: DrawerProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [isOpening, setIsOpening] = useState(true);
   const [closing, setClosing] = useState<{ result: unknown } | null>(null);
   const close = useCallback(
     (result?: unknown) => setClosing((current) => current ?? { result }),
@@ -60,6 +62,11 @@ export function Drawer({ render, onClosed, isTall = false }: DrawerProps) {
     return () => subscription.remove();
   }, [close]);
 
+  const content = (
+    <IsDrawerOpeningContext value={isOpening}>
+      {render(close)}
+    </IsDrawerOpeningContext>
+  );
   const contentInset = { paddingBottom: insets.bottom + spacing.lg };
   return (
     <KeyboardAvoidingView
@@ -83,16 +90,17 @@ export function Drawer({ render, onClosed, isTall = false }: DrawerProps) {
           enablePanDownToClose
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           topInset={insets.top + spacing.lg}
+          onChange={() => setIsOpening(false)}
           onClose={() => onClosed(closing?.result)}
         >
           {isTall ? (
-            <View style={[styles.fill, contentInset]}>{render(close)}</View>
+            <View style={[styles.fill, contentInset]}>{content}</View>
           ) : (
             <BottomSheetScrollView
               contentContainerStyle={contentInset}
               keyboardShouldPersistTaps="handled"
             >
-              {render(close)}
+              {content}
             </BottomSheetScrollView>
           )}
         </BottomSheet>

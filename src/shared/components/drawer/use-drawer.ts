@@ -21,6 +21,9 @@ export type ShowDrawer = <Result = void>(
 
 export const DrawerContext = createContext<ShowDrawer | null>(null);
 
+/** True inside a drawer until it has slid into view. */
+export const IsDrawerOpeningContext = createContext(false);
+
 export function useShowDrawer(): ShowDrawer {
   const showDrawer = use(DrawerContext);
   if (!showDrawer) throw new Error("DrawerContext has no provider");

@@ -4,9 +4,10 @@ import type { Session } from "../session/session";
 import { Choice, Toggle } from "./controls";
 
 export function DevicePanel({ session }: { session: Session }) {
-  const { billing, connectivity, database, sms } = session.device;
+  const { billing, clock, connectivity, database, sms } = session.device;
   const { isOnline } = useFakeState(connectivity);
   const { fault } = useFakeState(database);
+  const clockState = useFakeState(clock);
   const smsState = useFakeState(sms);
 
   function setOnline(value: boolean) {
@@ -38,6 +39,11 @@ export function DevicePanel({ session }: { session: Session }) {
         values={DATABASE_FAULTS}
         value={fault}
         onChange={(value) => database.setState({ fault: value })}
+      />
+      <Toggle
+        label="History fails to render"
+        value={clockState.isFailing}
+        onChange={(isFailing) => clock.setState({ isFailing })}
       />
     </>
   );

@@ -60,6 +60,7 @@ export function createFakeDevice(
 
   return {
     ...fakes,
+    clock: createFakeState({ isFailing: false }),
     changeAddressBook(change: AddressBookChange) {
       addressBookChanges.push(change);
       fakes.contacts.changeAddressBook(change);

@@ -62,10 +62,14 @@ export async function startSession(host: AppHost) {
       }
     },
     locale: {
-      ...createFakeLocaleSource({
-        languageTags: [options.locale],
-        uses24HourClock: null
-      }),
+      ...createFakeLocaleSource({ languageTags: [options.locale] }),
+      // History calls this while it renders, so a throw is a render error.
+      uses24HourClock() {
+        if (device.clock.getState().isFailing) {
+          throw new Error("uses24HourClock failed: isFailing is true");
+        }
+        return null;
+      },
       isRightToLeft: runtime.isRightToLeft,
       reloadWithDirection: runtime.reloadWithDirection
     },

@@ -1,4 +1,10 @@
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState
+} from "react";
 import type { TranslationKey } from "core/i18n/translations";
 import { useTranslation } from "core/i18n/use-translation";
 import { hideToast, showToast } from "shared/components/toast/toast";
@@ -25,6 +31,14 @@ export function useAction<Arguments extends unknown[]>(
     latestAction.current = action;
   });
 
+  // Retry must not act on behalf of a page or drawer that is gone.
+  useEffect(
+    () => () => {
+      if (status.current === "failed") hideToast();
+    },
+    []
+  );
+
   const run = useCallback(
     async function runAction(...parameters: Arguments): Promise<boolean> {
       if (status.current === "running") return false;
@@ -37,10 +51,11 @@ export function useAction<Arguments extends unknown[]>(
         status.current = "idle";
         return true;
       } catch (error) {
-        status.current = "failed";
         if (error instanceof PremiumRequiredError) {
+          status.current = "idle";
           dispatch(upgradeRequested(error.feature));
         } else {
+          status.current = "failed";
           const onPress = () => runAction(...parameters);
           const retry = { label: t("common.retry"), onPress };
           showToast({ icon: "alert", message: t(errorKey), action: retry });

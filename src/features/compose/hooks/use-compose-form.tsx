@@ -19,6 +19,11 @@ import {
 } from "store/sends/personalize";
 import { useSendDraft } from "./use-send-draft";
 
+/** A send to one person never asked for a mode, so its default is no choice. */
+function getReopenedMode({ mode, recipients = [] }: ComposeParams) {
+  return mode === "individual" || countPeople(recipients) > 1 ? mode : null;
+}
+
 /** The text and the options of the message, and the steps that send it. */
 export function useComposeForm(
   params: ComposeParams,
@@ -31,7 +36,7 @@ export function useComposeForm(
   const group = useAppSelector((state) => selectGroup(state, params.groupId));
   const [body, setBody] = useState(params.body ?? "");
   const [chosenMode, setChosenMode] = useState(
-    params.mode ?? group?.sendMode ?? null
+    () => getReopenedMode(params) ?? group?.sendMode ?? null
   );
   const [chosenBatchSize, setBatchSize] = useState<number | null>(null);
   const sendDraft = useSendDraft(

@@ -28,8 +28,9 @@ export function useSendDraft(allowLeaving: () => void) {
   function showResult(status: SendStatus, draft: SendDraft) {
     const { icon, key } = RESULT_TOASTS[status];
     const { groupId, groupName, body, mode } = draft;
+    // `navigate` would give these recipients to a Compose page that is open.
     const reopen = () =>
-      navigation.navigate("Compose", {
+      navigation.push("Compose", {
         groupId,
         groupName,
         body,
@@ -49,14 +50,16 @@ export function useSendDraft(allowLeaving: () => void) {
   // Never rejects after the send is stored: a Retry would store it again.
   return async function sendDraft(draft: SendDraft) {
     const { record } = await dispatch(createSend(draft));
-    const showProgress = () =>
-      navigation.replace("SendProgress", { sendId: record.id });
+    function showProgress() {
+      if (navigation.isFocused())
+        navigation.replace("SendProgress", { sendId: record.id });
+    }
     allowLeaving();
     if (record.batchCount > 1) return showProgress();
     try {
       const status = await sendNextBatch(record.id);
       if (status) showResult(status, draft);
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch {
       showToast({ icon: "alert", message: t("errors.open") });
       showProgress();

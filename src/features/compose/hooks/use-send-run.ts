@@ -41,8 +41,9 @@ export function useSendRun(sendId: string) {
   const canSend = currentBatch !== undefined && isDeviceReady && !isOverLimit;
 
   useEffect(() => {
+    if (!isFocused) return;
     dispatch(refreshSend(sendId)).catch(() => setHasLoadFailed(true));
-  }, [dispatch, sendId, directory, loadAttempt]);
+  }, [dispatch, sendId, directory, isFocused, loadAttempt]);
 
   const [sendCurrent, isSending] = useAction(async () => {
     if (!canSend) return;
@@ -61,7 +62,11 @@ export function useSendRun(sendId: string) {
       await dispatch(skipBatch(sendId, currentBatch.batchIndex));
   });
 
-  const shouldAdvance = isAdvancing && isFocused && canSend;
+  // After the summary or a visit to another page, the run waits for a tap.
+  if (isAdvancing && !isSending && !(isFocused && canSend))
+    setIsAdvancing(false);
+
+  const shouldAdvance = isAdvancing && !isSending;
   useEffect(() => {
     if (!shouldAdvance) return;
     const timer = setTimeout(sendCurrent, AUTO_ADVANCE_DELAY_MS);

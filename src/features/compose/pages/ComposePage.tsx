@@ -34,9 +34,16 @@ export function ComposePage(props: PageProps<"Compose">) {
   });
 
   // The message is the last field, so scrolling to the end keeps it in view
-  // while the keyboard shrinks the page.
+  // when the keyboard shrinks the page or typing adds a line.
   const scrollRef = useRef<ScrollView>(null);
   const isWriting = useRef(false);
+  const isAppending = useRef(false);
+
+  function changeBody(body: string) {
+    isAppending.current = body.startsWith(form.body);
+    form.setBody(body);
+  }
+
   function revealMessage() {
     if (isWriting.current) scrollRef.current?.scrollToEnd({ animated: false });
   }
@@ -58,6 +65,7 @@ export function ComposePage(props: PageProps<"Compose">) {
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         onLayout={revealMessage}
+        onContentSizeChange={() => isAppending.current && revealMessage()}
       >
         <RecipientsField
           groupName={form.groupName}
@@ -82,7 +90,7 @@ export function ComposePage(props: PageProps<"Compose">) {
             longestNames={longestNames}
             canInsertName={form.mode === "individual"}
             hasError={draftError === "tooLong"}
-            onChange={form.setBody}
+            onChange={changeBody}
             onFocusChange={(isFocused) => (isWriting.current = isFocused)}
             onOpenTemplates={openTemplatePicker}
           />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "core/i18n/use-translation";
 import type { DeviceContact } from "core/services/contacts-source";
@@ -37,6 +37,9 @@ import {
 } from "store/contacts/selectors";
 import { ContactRow } from "./ContactRow";
 
+/** Longer than the transition that opens the page. */
+const INDEX_BUILD_DELAY_MS = 400;
+
 interface SelectionProps {
   selection: Selection;
   onChange: UpdateSelection;
@@ -70,6 +73,16 @@ export function ContactSelector({
     () => searchIndex.search(query),
     [searchIndex, query]
   );
+
+  // A search for a digit builds the name and the number index, which the first
+  // keystroke would otherwise wait for.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => searchIndex.search("0"),
+      INDEX_BUILD_DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [searchIndex]);
 
   if (!hasAccess) {
     return (

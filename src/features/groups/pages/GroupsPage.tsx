@@ -25,6 +25,7 @@ export function GroupsPage() {
   const navigation = useNavigation<StackNavigation>();
   const dispatch = useAppDispatch();
   const showGroupNameDrawer = useGroupNameDrawer();
+  const [query, setQuery] = useState("");
   const hasGroups = useAppSelector((state) => selectGroups(state).length > 0);
   const canCreate = useAppSelector(
     (state) => selectRemainingGroupCount(state) > 0
@@ -36,7 +37,9 @@ export function GroupsPage() {
       return;
     }
     const groupId = await showGroupNameDrawer();
-    if (groupId) navigation.navigate("AssignContacts", { groupId });
+    if (!groupId) return;
+    setQuery("");
+    navigation.navigate("AssignContacts", { groupId });
   }
 
   const createAction = { label: t("groups.newTitle"), onPress: createGroup };
@@ -46,15 +49,23 @@ export function GroupsPage() {
         <TabHeader title={t("groups.title")} createAction={createAction} />
       }
     >
-      {hasGroups ? <GroupList /> : <NoGroups onCreate={createGroup} />}
+      {hasGroups ? (
+        <GroupList query={query} onChangeQuery={setQuery} />
+      ) : (
+        <NoGroups onCreate={createGroup} />
+      )}
     </TabPage>
   );
 }
 
-function GroupList() {
+interface GroupListProps {
+  query: string;
+  onChangeQuery(query: string): void;
+}
+
+function GroupList({ query, onChangeQuery }: GroupListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
-  const [query, setQuery] = useState("");
   const matches = useAppSelector((state) => selectGroupMatches(state, query));
   const now = useAppSelector((state) => state.app.activatedAt);
   const openGroup = useCallback(
@@ -71,7 +82,7 @@ function GroupList() {
       <SearchField
         placeholder={t("groups.search")}
         value={query}
-        onChange={setQuery}
+        onChange={onChangeQuery}
       />
       {matches.length === 0 ? (
         <NoMatchState query={query} />

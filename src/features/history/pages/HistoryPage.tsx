@@ -14,7 +14,6 @@ import { SectionTitle } from "shared/components/SectionTitle";
 import { SkeletonList } from "shared/components/SkeletonList";
 import { Page } from "shared/components/layout/Page";
 import { StackHeader } from "shared/components/layout/StackHeader";
-import { countPeople } from "store/contacts/recipients";
 import {
   deleteSend,
   fetchSend,
@@ -64,11 +63,7 @@ function HistoryList({ navigation }: PageProps<"History">) {
     if (record.pendingCount > 0) return showDetails(record.id);
     const { batches } = await dispatch(fetchSend(record.id));
     const recipients = batches.flatMap((batch) => batch.recipients);
-    const { groupId, groupName, body } = record;
-    // A send to one person never asked for a mode.
-    const isModeChosen =
-      record.mode === "individual" || countPeople(recipients) > 1;
-    const mode = isModeChosen ? record.mode : undefined;
+    const { groupId, groupName, body, mode } = record;
     navigation.navigate("Compose", {
       groupId,
       groupName,

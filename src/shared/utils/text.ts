@@ -1,5 +1,5 @@
 /** Matches text that lowercasing alone does not fold. */
-const NOT_PLAIN_ASCII = /[^ -_a-~]/;
+const NON_ASCII_RUNS = /[^\0-_a-~]+/g;
 
 const APOSTROPHE_VARIANTS = /[`´‘’‛′ʹʻʼʽ׳＇｀]/g;
 
@@ -72,11 +72,12 @@ function toAsciiDigit(digit: string): string {
  * punctuation variants and the script of digits.
  */
 export function foldText(text: string): string {
-  if (!NOT_PLAIN_ASCII.test(text)) {
-    return text.toLowerCase();
-  }
+  return text.replace(NON_ASCII_RUNS, foldRun).toLowerCase();
+}
+
+function foldRun(run: string): string {
   return (
-    text
+    run
       // Runs first because NFKD decomposes "´" into a space and an accent.
       .replace(APOSTROPHE_VARIANTS, "'")
       .normalize("NFKD")

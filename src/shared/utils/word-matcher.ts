@@ -28,20 +28,20 @@ function findLongestWord(words: readonly string[]): string {
 }
 
 function buildMatcher(texts: string[]): WordMatcher {
-  const { keys, records } = Fuse.createIndex([], texts).toJSON();
+  // `Fuse.createIndex` would count every text's words for the norm `n`, which
+  // only affects scores.
+  const records = texts.map((v, i) => ({ v, i, n: 1 }));
   return (rawWords) => {
     const words = rawWords.map(replaceNul);
     // Fuse allocates several objects for every record that it visits, so it
     // gets only the records that can match.
     const longestWord = findLongestWord(words);
-    const candidates = records.filter(({ i }) =>
-      texts[i]?.includes(longestWord)
-    );
+    const candidates = records.filter(({ v }) => v.includes(longestWord));
     // One character matches most records, and leaves Fuse nothing to decide.
     if (words.join("").length === 1) {
       return candidates.map(({ i }) => i);
     }
-    const index = Fuse.parseIndex<string>({ keys, records: candidates });
+    const index = Fuse.parseIndex<string>({ keys: [], records: candidates });
     return new Fuse(texts, FUSE_OPTIONS, index)
       .search(words.map(toIncludeTerm).join(" "))
       .map((result) => result.refIndex);

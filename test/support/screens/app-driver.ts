@@ -1,0 +1,113 @@
+import type { Locator, Page } from "playwright-core";
+import { getDirection, type Language } from "core/i18n/languages";
+import type { TranslationKey } from "core/i18n/translations";
+import {
+  createTranslator,
+  type Translate,
+  type TranslationValues
+} from "core/i18n/translator";
+import { waitForSession } from "../preview/open-scenario";
+import { waitForStableLayout } from "./stable-layout";
+
+type Role = Parameters<Page["getByRole"]>[0];
+
+const SWIPE_START_INSET = 40;
+const SWIPE_STEP_COUNT = 12;
+
+/** Operates the app by role and by its labels in `language`. */
+export class AppDriver {
+  readonly t: Translate;
+  /** Excludes the dev menu and the simulated system dialogs. */
+  readonly root: Locator;
+
+  constructor(
+    readonly page: Page,
+    readonly language: Language
+  ) {
+    this.t = createTranslator(language).t;
+    this.root = page.getByTestId("app-root");
+  }
+
+  getControl(role: Role, key: TranslationKey, values?: TranslationValues) {
+    return this.root.getByRole(role, {
+      name: this.t(key, values),
+      exact: true
+    });
+  }
+
+  getText(key: TranslationKey, values?: TranslationValues) {
+    return this.root
+      .getByText(this.t(key, values), { exact: true })
+      .filter({ visible: true });
+  }
+
+  /** The row, or other control with `role`, that shows `text`. */
+  getRow(text: string, role: Role = "button") {
+    return this.root.getByRole(role).filter({ hasText: text });
+  }
+
+  /** Waits for a stable layout first, because drawers and list rows move. */
+  async tap(control: Locator) {
+    await control.waitFor();
+    await waitForStableLayout(this.page);
+    await control.click();
+  }
+
+  tapButton(key: TranslationKey, values?: TranslationValues) {
+    return this.tap(this.getControl("button", key, values));
+  }
+
+  tapRow(text: string, role?: Role) {
+    return this.tap(this.getRow(text, role));
+  }
+
+  fillField(key: TranslationKey, text: string) {
+    return this.getControl("textbox", key).fill(text);
+  }
+
+  fillSearch(query: string) {
+    return this.root.getByRole("searchbox").fill(query);
+  }
+
+  waitForText(key: TranslationKey, values?: TranslationValues) {
+    return this.getText(key, values).first().waitFor();
+  }
+
+  waitForHeading(key: TranslationKey, values?: TranslationValues) {
+    return this.getControl("heading", key, values).waitFor();
+  }
+
+  /** Drags `row` from its end edge by `distance`, and keeps it pressed. */
+  async dragRow(row: Locator, distance: number) {
+    await row.scrollIntoViewIfNeeded();
+    await waitForStableLayout(this.page);
+    const { x, y, width, height } = await getBoundingBox(row);
+    const sign = getDirection(this.language) === "rtl" ? 1 : -1;
+    const startX = x + width / 2 - sign * (width / 2 - SWIPE_START_INSET);
+    const centerY = y + height / 2;
+
+    await this.page.mouse.move(startX, centerY);
+    await this.page.mouse.down();
+    await this.page.mouse.move(startX + sign * distance, centerY, {
+      steps: SWIPE_STEP_COUNT
+    });
+  }
+
+  /** Swipes `row` toward its start edge, far enough to remove it. */
+  async swipeRow(row: Locator) {
+    await this.dragRow(row, 200);
+    await this.page.mouse.up();
+  }
+
+  /** Acts as a kill and restart: stored data and the fakes' state remain. */
+  async restart() {
+    await this.page.reload();
+    await waitForSession(this.page);
+  }
+}
+
+export async function getBoundingBox(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} is not visible`);
+  return box;
+}

@@ -120,7 +120,11 @@ module.exports = defineConfig([
               name: "lucide-react-native",
               allowTypeImports: true,
               message: "Import one icon from lucide-react-native/icons/<name>."
-            }
+            },
+            ...["zod", "zod/mini", "zod/v4"].map((name) => ({
+              name,
+              message: "Import zod/v3. Version 4 bundles all of zod's locales."
+            }))
           ],
           patterns: [{ group: ["../*"], message: "Import from the src root." }]
         }

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import type { PayloadAction } from "@reduxjs/toolkit";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 import { LANGUAGES } from "core/i18n/languages";
 import type { Language } from "core/i18n/languages";
 import type { Entitlement } from "core/services/billing";
@@ -9,10 +9,10 @@ import type { ContactSortOrder } from "core/services/contacts-source";
 /** A missing or corrupt field takes its default. */
 export const settingsSchema = z.object({
   /** Null follows the device. */
-  locale: z.catch(z.nullable(z.enum(LANGUAGES)), null),
-  contactSortOrder: z.catch(z.enum(["firstName", "lastName"]), "firstName"),
-  isPremium: z.catch(z.boolean(), false),
-  premiumCheckedAt: z.catch(z.nullable(z.number()), null)
+  locale: z.enum(LANGUAGES).nullable().catch(null),
+  contactSortOrder: z.enum(["firstName", "lastName"]).catch("firstName"),
+  isPremium: z.boolean().catch(false),
+  premiumCheckedAt: z.number().nullable().catch(null)
 });
 
 const slice = createSlice({

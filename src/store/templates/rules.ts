@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 import { createTextSchema } from "shared/utils/text-schema";
 
 export const MAX_TITLE_LENGTH = 40;

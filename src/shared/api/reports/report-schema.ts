@@ -1,6 +1,6 @@
 // The app's form and the server's route share this module. It must import
 // nothing but zod, so that the server deploys without the app's dependencies.
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 export const REPORT_CATEGORIES = ["bug", "question", "idea"] as const;
 export const MIN_DESCRIPTION_LENGTH = 10;
@@ -9,26 +9,26 @@ export const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_EMAIL_LENGTH = 254;
 
 /** Lengths count code points, so an emoji is not two characters. */
-export const descriptionSchema = z.string().check(
-  z.trim(),
-  z.refine((text) => [...text].length >= MIN_DESCRIPTION_LENGTH, "tooShort"),
-  z.refine((text) => [...text].length <= MAX_DESCRIPTION_LENGTH, "tooLong")
-);
+export const descriptionSchema = z
+  .string()
+  .trim()
+  .refine((text) => [...text].length >= MIN_DESCRIPTION_LENGTH, "tooShort")
+  .refine((text) => [...text].length <= MAX_DESCRIPTION_LENGTH, "tooLong");
 
-export const replyEmailSchema = z.pipe(
-  z.string().check(z.trim()),
-  z.email().check(z.maxLength(MAX_EMAIL_LENGTH))
-);
+export const replyEmailSchema = z.string().trim().max(MAX_EMAIL_LENGTH).email();
 
 function createSingleLineSchema(maxLength: number) {
-  return z.string().check(z.maxLength(maxLength), z.regex(/^\P{Cc}+$/u));
+  return z
+    .string()
+    .max(maxLength)
+    .regex(/^\P{Cc}+$/u);
 }
 
 export const reportSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   category: z.enum(REPORT_CATEGORIES),
   description: descriptionSchema,
-  replyEmail: z.nullish(replyEmailSchema),
+  replyEmail: replyEmailSchema.nullish(),
   appVersion: createSingleLineSchema(50),
   platform: createSingleLineSchema(200),
   locale: createSingleLineSchema(35)
@@ -40,7 +40,7 @@ export type Report = z.infer<typeof reportSchema>;
 export const MAX_REPORT_BODY_BYTES = 32 * 1024;
 
 /** Names the first invalid field of a request body, without quoting its value. */
-export function describeValidationError(error: z.core.$ZodError) {
+export function describeValidationError(error: z.ZodError) {
   const field = String(error.issues[0]?.path[0] ?? "body");
   return { message: `${field} is missing or invalid`, field };
 }

@@ -1,5 +1,19 @@
 import type { Language } from "./languages";
+import ar from "./locales/ar.json";
+import de from "./locales/de.json";
 import en from "./locales/en.json";
+import es from "./locales/es.json";
+import fr from "./locales/fr.json";
+import he from "./locales/he.json";
+import it from "./locales/it.json";
+import ja from "./locales/ja.json";
+import ko from "./locales/ko.json";
+import nl from "./locales/nl.json";
+import pt from "./locales/pt.json";
+import ru from "./locales/ru.json";
+import tr from "./locales/tr.json";
+import zhHans from "./locales/zh-Hans.json";
+import zhHant from "./locales/zh-Hant.json";
 
 type PluralForms = { other: string } & Partial<
   Record<"zero" | "one" | "two" | "few" | "many", string>
@@ -29,6 +43,20 @@ export type FaqTopic = keyof typeof en.faq.topics;
 export type FaqSection = keyof typeof en.faq.sections;
 
 /** A key that is missing from any language fails the type check. */
-export const TRANSLATIONS: Partial<Record<Language, Localized<typeof en>>> = {
-  en
+export const TRANSLATIONS: Record<Language, Localized<typeof en>> = {
+  ar,
+  de,
+  en,
+  es,
+  fr,
+  he,
+  it,
+  ja,
+  ko,
+  nl,
+  pt,
+  ru,
+  tr,
+  "zh-Hans": zhHans,
+  "zh-Hant": zhHant
 };

@@ -8,7 +8,6 @@ import { RecoveryPage } from "features/recovery/pages/RecoveryPage";
 import { useServices } from "hooks/use-services";
 import { useAppDispatch, useAppSelector } from "hooks/use-store";
 import { DrawerHost } from "shared/components/drawer/DrawerHost";
-import { ToastHost } from "shared/components/toast/ToastHost";
 import { startApp } from "store/app/thunks";
 import { RootStack } from "./RootStack";
 
@@ -44,7 +43,6 @@ export function Root() {
           <RootStack />
           <UpgradeHost />
         </DrawerHost>
-        <ToastHost />
       </NavigationContainer>
     </ErrorBoundary>
   );

@@ -1,7 +1,7 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { AccessibilityProps } from "react-native";
+import type { PressableProps } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, {
@@ -18,12 +18,18 @@ import { Text } from "./Text";
 
 const REMOVE_THRESHOLD = 96;
 
+/** Offers the swipe to screen readers, and keeps a swipe from being a tap. */
+type ControlProps = Pick<
+  PressableProps,
+  "accessibilityActions" | "onAccessibilityAction" | "disabled"
+>;
+
 interface SwipeableRowProps {
   actionLabel: string;
   /** Resolves to whether the row was removed. If not, the row returns. */
   onRemove(): Promise<boolean>;
-  /** Spread the argument on the row's control, to offer the swipe as an action. */
-  children(accessibilityProps: AccessibilityProps): ReactNode;
+  /** Spread `controlProps` on the row's control. */
+  children(controlProps: ControlProps): ReactNode;
 }
 
 /** Needs a `key`, because a recycled instance would stay collapsed. */
@@ -36,6 +42,7 @@ export function SwipeableRow({
   const colors = useColors();
   const { isRightToLeft } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const contentHeight = useSharedValue(0);
   const visibleRatio = useSharedValue(1);
   const collapseStyle = useAnimatedStyle(() => ({
@@ -79,12 +86,15 @@ export function SwipeableRow({
           rightThreshold={REMOVE_THRESHOLD}
           renderLeftActions={isRightToLeft ? renderAction : undefined}
           renderRightActions={isRightToLeft ? undefined : renderAction}
+          onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+          onSwipeableClose={() => setIsSwiping(false)}
           onSwipeableWillOpen={collapseRow}
           childrenContainerStyle={styles.content}
         >
           {children({
             accessibilityActions: [{ name: "delete", label: actionLabel }],
-            onAccessibilityAction: onRemove
+            onAccessibilityAction: onRemove,
+            disabled: isSwiping
           })}
         </ReanimatedSwipeable>
       </Animated.View>

@@ -48,12 +48,7 @@ export const ProgressRow = memo(function ProgressRow({
         <Text weight="medium" numberOfLines={1} style={rowStyles.shrink}>
           {formatName(recipient)}
         </Text>
-        <Text
-          size="xs"
-          emphasis="subtle"
-          numberOfLines={1}
-          style={styles.label}
-        >
+        <Text size="xs" emphasis="subtle" numberOfLines={1}>
           {formatLabel(recipient)}
         </Text>
       </View>
@@ -75,9 +70,9 @@ const styles = StyleSheet.create({
   name: {
     flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm
+    columnGap: spacing.sm
   },
-  label: { flexShrink: 100 },
   status: { maxWidth: "50%" }
 });

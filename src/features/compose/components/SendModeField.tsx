@@ -47,8 +47,8 @@ export const SendModeField = memo(function SendModeField(
       {mode === "together" && recipientCount > CARRIER_GROUP_LIMIT && (
         <>
           <Banner
-            tone="warning"
-            icon="warning"
+            tone={batchSize === null ? "warning" : "neutral"}
+            icon={batchSize === null ? "warning" : "info"}
             message={t("compose.batchHint", { max: CARRIER_GROUP_LIMIT })}
             action={getFaqAction("carrierLimits")}
           />

@@ -62,9 +62,9 @@ export const MemberRow = memo(function MemberRow({
       actionLabel={t("common.remove")}
       onRemove={removePerson}
     >
-      {(accessibilityProps) => (
+      {(controlProps) => (
         <Touchable
-          {...accessibilityProps}
+          {...controlProps}
           onPress={showOptions}
           style={[rowStyles.row, rowStyles.divider]}
         >

@@ -38,10 +38,10 @@ export const HistoryRow = memo(function HistoryRow({
       actionLabel={t("common.delete")}
       onRemove={() => props.onDelete(record.id)}
     >
-      {(accessibilityProps) => (
+      {(controlProps) => (
         <View style={rowStyles.divider}>
           <Touchable
-            {...accessibilityProps}
+            {...controlProps}
             onPress={() => props.onOpen(record)}
             style={[rowStyles.row, styles.row]}
           >

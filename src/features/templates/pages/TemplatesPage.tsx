@@ -53,9 +53,9 @@ export function TemplatesPage() {
               actionLabel={t("common.delete")}
               onRemove={() => deleteTemplate(template)}
             >
-              {(accessibilityProps) => (
+              {(controlProps) => (
                 <Touchable
-                  {...accessibilityProps}
+                  {...controlProps}
                   onPress={() => openEditor(template.id)}
                   style={[rowStyles.row, rowStyles.divider]}
                 >

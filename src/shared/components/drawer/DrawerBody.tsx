@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing["2xl"],
     paddingTop: spacing.xs
   },
-  image: { alignItems: "center" },
+  image: { alignItems: "center", paddingTop: spacing.md },
   heading: { gap: spacing.xs }
 });

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { ToastHost } from "shared/components/toast/ToastHost";
 import { hideToast } from "shared/components/toast/toast";
 import { Drawer } from "./Drawer";
 import type { DrawerProps } from "./Drawer";
@@ -9,6 +10,7 @@ import type { DrawerOptions, RenderDrawer } from "./use-drawer";
 
 type DrawerEntry = DrawerProps & { id: number };
 
+/** Draws the drawers and the toast above `children`. */
 export function DrawerHost({ children }: { children: ReactNode }) {
   const [entries, setEntries] = useState<DrawerEntry[]>([]);
   const lastId = useRef(0);
@@ -43,6 +45,7 @@ export function DrawerHost({ children }: { children: ReactNode }) {
       {entries.map(({ id, ...props }) => (
         <Drawer key={id} {...props} />
       ))}
+      <ToastHost position={entries.length > 0 ? "top" : "bottom"} />
     </DrawerContext>
   );
 }

@@ -10,14 +10,20 @@ const BOTTOM_OFFSET = 84;
 
 // The library's own container hides toasts from screen readers, and would merge
 // the action button into the toast's label.
-export function ToastHost() {
+export function ToastHost({ position }: { position: "top" | "bottom" }) {
   const insets = useSafeAreaInsets();
   const visibleToast = useToaster().toasts.find((toast) => toast.visible);
   if (!visibleToast) return null;
   return (
     <KeyboardStickyView
+      enabled={position === "bottom"}
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[
+        styles.host,
+        position === "top"
+          ? { top: insets.top + PAGE_GUTTER }
+          : { bottom: insets.bottom + BOTTOM_OFFSET }
+      ]}
     >
       <Animated.View
         key={visibleToast.createdAt}

@@ -9,3 +9,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default
 );
+
+// The test renderer assigns no native view tags, and the sheet warns without one.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({
+  findNodeHandle: () => 1
+}));

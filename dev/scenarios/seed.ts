@@ -50,7 +50,7 @@ export async function seedScenario(scenario: Scenario, services: Services) {
 
 /** Avatar colors depend on the id, so a fixed id keeps screenshots stable. */
 function getGroupId({ name }: GroupSeed) {
-  return `group:${name}`;
+  return `group-${name}`;
 }
 
 function createMembers(seed: GroupSeed): GroupMember[] {

@@ -34,9 +34,12 @@ export function useGroupImport() {
     skippedCount
   }: ImportSummary) {
     const hasAdded = contactCount > 0;
-    const lines = [
+    const additions = [
       groupCount > 0 && t("import.groupsAdded", { count: groupCount }),
-      hasAdded && t("import.contactsAdded", { count: contactCount }),
+      hasAdded && t("import.contactsAdded", { count: contactCount })
+    ].filter(Boolean);
+    const paragraphs = [
+      additions.join("\n"),
       skippedCount > 0 &&
         t("import.skipped", { count: skippedCount, max: FREE_GROUP_LIMIT })
     ].filter(Boolean);
@@ -44,7 +47,7 @@ export function useGroupImport() {
       icon: hasAdded ? "check" : "refresh",
       tone: hasAdded ? "success" : "neutral",
       title: t(hasAdded ? "import.doneTitle" : "import.nothingTitle"),
-      description: lines.join("\n") || t("import.nothingDescription"),
+      description: paragraphs.join("\n\n") || t("import.nothingDescription"),
       choices:
         skippedCount > 0
           ? [

@@ -12,6 +12,8 @@ import { Touchable } from "./Touchable";
 const CONTROL_SIZE = 20;
 /** A longer message takes the whole width, with the action below it. */
 const MAX_INLINE_MESSAGE_LENGTH = 64;
+/** The characters that the dismiss button displaces. */
+const DISMISS_LENGTH = 12;
 
 export interface Action {
   label: string;
@@ -37,11 +39,16 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation();
   const { fill, border, text } = useColors().tones[tone];
+  const maxInlineLength = onDismiss
+    ? MAX_INLINE_MESSAGE_LENGTH - DISMISS_LENGTH
+    : MAX_INLINE_MESSAGE_LENGTH;
+  const isLong = message.length > maxInlineLength;
   return (
     <View
       role="alert"
       style={[
         styles.banner,
+        isLong && styles.longBanner,
         { backgroundColor: fill, borderColor: border },
         style
       ]}
@@ -51,10 +58,7 @@ export function Banner({
         <Text
           size="sm"
           color={text}
-          style={[
-            styles.message,
-            message.length > MAX_INLINE_MESSAGE_LENGTH && styles.longMessage
-          ]}
+          style={[styles.message, isLong && styles.longMessage]}
         >
           {message}
         </Text>
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  longBanner: { alignItems: "flex-start" },
   longMessage: { flexBasis: "100%" },
   action: { maxWidth: "100%" },
   dismiss: { marginStart: spacing.md, padding: 1 }

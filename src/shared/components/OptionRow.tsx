@@ -57,5 +57,5 @@ export function OptionRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: spacing.md }
+  row: { minHeight: 52, paddingVertical: spacing.lg }
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { BatchStatus, Recipient, SendBatch } from "core/database/schema";
 import { useTranslation } from "core/i18n/use-translation";
 import { spacing } from "core/theme/metrics";
+import { useNumberLabel } from "features/compose/hooks/use-number-label";
 import { useRecipientFormat } from "hooks/use-recipient-format";
 import { Badge } from "shared/components/Badge";
 import { Text } from "shared/components/Text";
@@ -32,7 +33,8 @@ export const ProgressRow = memo(function ProgressRow({
 }: ProgressRowProps) {
   const { t } = useTranslation();
   const rowStyles = useRowStyles();
-  const { formatLabel, formatName } = useRecipientFormat();
+  const { formatName } = useRecipientFormat();
+  const numberLabel = useNumberLabel(recipient);
   const batchStatus = isNext ? "next" : batch.status;
   const status = recipient.isUnavailable ? "unavailable" : batchStatus;
   const canRequeue = !INERT_STATUSES.includes(status);
@@ -49,7 +51,7 @@ export const ProgressRow = memo(function ProgressRow({
           {formatName(recipient)}
         </Text>
         <Text size="xs" emphasis="subtle" numberOfLines={1}>
-          {formatLabel(recipient)}
+          {numberLabel}
         </Text>
       </View>
       <View style={styles.status}>

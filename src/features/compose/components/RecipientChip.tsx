@@ -4,18 +4,16 @@ import type { Recipient } from "core/database/schema";
 import { useTranslation } from "core/i18n/use-translation";
 import { getHitSlop, radius, spacing } from "core/theme/metrics";
 import { createThemedStyles, useColors } from "core/theme/use-theme";
+import { useNumberLabel } from "features/compose/hooks/use-number-label";
 import { useRecipientFormat } from "hooks/use-recipient-format";
-import { useAppSelector } from "hooks/use-store";
 import { Icon } from "shared/components/Icon";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
 import { useRowStyles } from "shared/components/row-styles";
 import { joinDetails } from "shared/utils/join-details";
-import { selectDirectory } from "store/contacts/selectors";
 import { RecipientAvatar } from "./RecipientAvatar";
 
 const REMOVE_BUTTON_SIZE = 28;
-const NUMBER_ENDING_LENGTH = 4;
 
 interface RecipientChipProps {
   recipient: Recipient;
@@ -30,23 +28,8 @@ export const RecipientChip = memo(function RecipientChip({
   const styles = useStyles();
   const rowStyles = useRowStyles();
   const colors = useColors();
-  const { formatLabel, formatName } = useRecipientFormat();
-  const contact = useAppSelector((state) =>
-    selectDirectory(state).getContact(recipient.contactId ?? "")
-  );
-  const phoneNumbers = contact?.phoneNumbers ?? [];
-  const isLabelAmbiguous =
-    phoneNumbers.filter(({ label }) => label === recipient.label).length > 1;
-  const name = formatName(recipient);
-  const numberLabel =
-    phoneNumbers.length > 1
-      ? joinDetails(
-          formatLabel(recipient),
-          isLabelAmbiguous
-            ? recipient.phoneNumber.slice(-NUMBER_ENDING_LENGTH)
-            : ""
-        )
-      : "";
+  const name = useRecipientFormat().formatName(recipient);
+  const numberLabel = useNumberLabel(recipient);
 
   return (
     <View style={styles.chip}>

@@ -8,7 +8,11 @@ import { useFaqAction } from "hooks/use-faq-action";
 import { Banner } from "shared/components/Banner";
 import { SegmentedControl } from "shared/components/SegmentedControl";
 import { Text } from "shared/components/Text";
-import { BATCH_SIZES, CARRIER_GROUP_LIMIT } from "store/sends/draft";
+import {
+  BATCH_SIZES,
+  CARRIER_GROUP_LIMIT,
+  LARGE_SEND_THRESHOLD
+} from "store/sends/draft";
 
 interface SendModeFieldProps {
   mode: SendMode;
@@ -31,6 +35,11 @@ export const SendModeField = memo(function SendModeField(
     })
   );
 
+  const batchHint = t("compose.batchHint", { max: CARRIER_GROUP_LIMIT });
+  // A large send already has a warning about carriers.
+  const needsWarning =
+    batchSize === null && recipientCount <= LARGE_SEND_THRESHOLD;
+
   return (
     <View style={styles.field}>
       <SegmentedControl
@@ -46,12 +55,18 @@ export const SendModeField = memo(function SendModeField(
       </Text>
       {mode === "together" && recipientCount > CARRIER_GROUP_LIMIT && (
         <>
-          <Banner
-            tone={batchSize === null ? "warning" : "neutral"}
-            icon={batchSize === null ? "warning" : "info"}
-            message={t("compose.batchHint", { max: CARRIER_GROUP_LIMIT })}
-            action={getFaqAction("carrierLimits")}
-          />
+          {needsWarning ? (
+            <Banner
+              tone="warning"
+              icon="warning"
+              message={batchHint}
+              action={getFaqAction("carrierLimits")}
+            />
+          ) : (
+            <Text size="sm" emphasis="tertiary">
+              {batchHint}
+            </Text>
+          )}
           <SegmentedControl<number | null>
             options={[
               { value: null, label: t("compose.batchNone") },

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import type { Recipient } from "core/database/schema";
+import { rebaseSelection } from "features/contacts/utils/rebase-selection";
 import { useAppSelector } from "hooks/use-store";
 import { countPeople, isAvailable } from "store/contacts/recipients";
 import {
@@ -39,7 +40,7 @@ export function useSelectionDraft<Link extends Recipient>(
   if (draft.base !== base) {
     setDraft({
       base,
-      selection: rebaseSelection(draft.selection, draft.base, base)
+      selection: rebaseSelection(draft, base, directory)
     });
   }
   const { selection } = draft;
@@ -70,20 +71,3 @@ export function useSelectionDraft<Link extends Recipient>(
 }
 
 export type SelectionDraft = ReturnType<typeof useSelectionDraft<Recipient>>;
-
-/** Applies to `nextBase` the changes that turned `base` into `selection`. */
-function rebaseSelection(
-  selection: Selection,
-  base: Selection,
-  nextBase: Selection
-): Selection {
-  if (selection === base) return nextBase;
-  const rebased = new Map(nextBase);
-  for (const contactId of base.keys()) {
-    if (!selection.has(contactId)) rebased.delete(contactId);
-  }
-  selection.forEach((entries, contactId) => {
-    if (entries !== base.get(contactId)) rebased.set(contactId, entries);
-  });
-  return rebased;
-}

@@ -68,7 +68,7 @@ export function GroupSummary({ group, members, onRename }: GroupSummaryProps) {
       </View>
       <View style={styles.actions}>
         <Button
-          variant="outline"
+          variant={group.contactCount > 0 ? "outline" : "primary"}
           size="medium"
           icon="addContact"
           label={t("contacts.assignTitle")}

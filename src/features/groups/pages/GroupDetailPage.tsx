@@ -124,11 +124,15 @@ function GroupDetail({ group, navigation }: GroupDetailProps) {
         />
       }
       footer={
-        <Button
-          icon="send"
-          label={t("groupDetail.send")}
-          onPress={() => navigation.navigate("Compose", { groupId: group.id })}
-        />
+        group.contactCount > 0 && (
+          <Button
+            icon="send"
+            label={t("groupDetail.send")}
+            onPress={() =>
+              navigation.navigate("Compose", { groupId: group.id })
+            }
+          />
+        )
       }
     >
       <List

@@ -124,7 +124,11 @@ function PurchaseControls() {
         <Button
           label={buyLabel}
           isBusy={operation === "buy" || priceState.status === "loading"}
-          isDisabled={priceState.status !== "loaded" || operation === "restore"}
+          isDisabled={
+            priceState.status !== "loaded" ||
+            operation === "restore" ||
+            outcome === "pending"
+          }
           onPress={() => runOperation(buyPremium)}
         />
         <Button

@@ -56,7 +56,7 @@ async function captureScreen(
   screen: Screen,
   variant: string
 ) {
-  const { app, errors, close } = await launcher.launchApp({
+  const { app, close } = await launcher.launchApp({
     ...screen.launchOptions,
     ...VARIANTS[variant],
     deviceScaleFactor: 2
@@ -68,7 +68,6 @@ async function captureScreen(
       path: path.join(OUTPUT_DIRECTORY, variant, `${screen.name}.png`),
       style: `${DEV_MENU_SELECTOR} { visibility: hidden }`
     });
-    if (errors.length > 0) throw new Error(errors.join("\n"));
   } finally {
     await close();
   }

@@ -1,6 +1,12 @@
 import type { TranslationKey } from "core/i18n/translations";
 import type { AppDriver } from "./app-driver";
-import { answerContactsPrompt, setDevOption } from "./dev-controls";
+import {
+  answerContactsPrompt,
+  closeComposer,
+  readComposer,
+  setDevOption
+} from "./dev-controls";
+import { waitForStableLayout } from "./stable-layout";
 
 export async function completeOnboarding(
   app: AppDriver,
@@ -48,6 +54,21 @@ export function chooseOneByOne(app: AppDriver) {
   return app.tap(app.getControl("radio", "compose.individual"));
 }
 
+/** Starts a one-by-one send to Ben, Daniel and Priya in the `free` scenario. */
+export async function startCarpoolRun(app: AppDriver, body: string) {
+  await writeMessage(app, "Carpool", body);
+  await chooseOneByOne(app);
+  await app.tapButton("compose.send", { count: 3 });
+}
+
+/** Sends a run's next text, and returns what its composer was filled with. */
+export async function sendTo(app: AppDriver, name: string) {
+  await app.tapButton("progress.sendTo", { name });
+  const request = await readComposer(app);
+  await closeComposer(app, "Send");
+  return request;
+}
+
 export function openTemplates(app: AppDriver) {
   return app.tap(app.getControl("tab", "templates.title"));
 }
@@ -59,4 +80,19 @@ export async function openSetting(app: AppDriver, key: TranslationKey) {
 
 export function setDatabaseFault(app: AppDriver, fault: string) {
   return setDevOption(app, "Device", "Database fault", fault);
+}
+
+/** Leaves each open page and clears the group search. Expects no edits. */
+export async function returnToGroups(app: AppDriver) {
+  const groupsTab = app.getControl("tab", "groups.title");
+  const exitButton = app
+    .getControl("button", "common.back")
+    .or(app.getControl("button", "common.close"));
+
+  while (!(await groupsTab.isVisible())) {
+    await app.tap(exitButton);
+    await waitForStableLayout(app.page);
+  }
+  await groupsTab.click();
+  await app.fillSearch("");
 }

@@ -1,18 +1,14 @@
 import type { AppDriver } from "../app-driver";
-import { closeComposer, readComposer } from "../dev-controls";
+import { closeComposer, readComposer, setDevOption } from "../dev-controls";
 import { defineScreens } from "../screen";
-import { chooseOneByOne, setDatabaseFault, writeMessage } from "../steps";
+import {
+  sendTo,
+  setDatabaseFault,
+  startCarpoolRun,
+  writeMessage
+} from "../steps";
 
-async function startCarpoolRun(app: AppDriver) {
-  await writeMessage(app, "Carpool", "Hi {name}, we leave at 7:45 tomorrow.");
-  await chooseOneByOne(app);
-  await app.tapButton("compose.send", { count: 3 });
-}
-
-async function sendTo(app: AppDriver, name: string) {
-  await app.tapButton("progress.sendTo", { name });
-  await closeComposer(app, "Send");
-}
+const CARPOOL_BODY = "Hi {name}, we leave at 7:45 tomorrow.";
 
 export const SEND_SCREENS = [
   ...defineScreens(
@@ -43,6 +39,11 @@ export const SEND_SCREENS = [
         await app.tapButton("history.title");
         await app.getRow("Family").waitFor();
       },
+      async "recovery-render-error"(app) {
+        await setDevOption(app, "Device", "History fails to render", true);
+        await app.tapButton("history.title");
+        await app.waitForHeading("errors.crashTitle");
+      },
       async "history-load-failure"(app) {
         await app.waitForText("progress.resume");
         await setDatabaseFault(app, "read");
@@ -55,12 +56,12 @@ export const SEND_SCREENS = [
     { scenario: "free" },
     {
       async "progress-summary"(app) {
-        await startCarpoolRun(app);
+        await startCarpoolRun(app, CARPOOL_BODY);
         for (const name of ["Ben", "Daniel", "Priya"]) await sendTo(app, name);
         await app.waitForHeading("progress.completeTitle");
       },
       async "progress-summary-partial"(app) {
-        await startCarpoolRun(app);
+        await startCarpoolRun(app, CARPOOL_BODY);
         await app.tapButton("progress.skip");
         for (const name of ["Daniel", "Priya"]) await sendTo(app, name);
         await app.waitForHeading("progress.partialTitle");

@@ -41,7 +41,7 @@ export const SETTINGS_SCREENS = [
       },
       async report(app) {
         await openSetting(app, "report.title");
-        await app.waitForText("report.yourReports");
+        await app.waitForText("report.sent");
       },
       "report-offline": writeReportOffline,
       async "report-errors"(app) {
@@ -55,6 +55,7 @@ export const SETTINGS_SCREENS = [
         await writeReportOffline(app);
         await app.tapButton("report.submit");
         await app.waitForText("report.queued");
+        await app.waitForText("report.submittedOffline");
         await app.root.getByRole("status").waitFor({ state: "detached" });
         await app.getText("report.failed").scrollIntoViewIfNeeded();
       }

@@ -32,6 +32,7 @@ const unitProject = {
     "<rootDir>/test/{store,faults}/**/*.test.ts"
   ],
   testPathIgnorePatterns: ["<rootDir>/src/platform/"],
+  transformIgnorePatterns: ["/node_modules/(?!make-plural)"],
   moduleNameMapper: pathAliases
 };
 

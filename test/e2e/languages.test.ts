@@ -14,18 +14,20 @@ const { withApp } = setUpBrowser();
 
 /**
  * The screens of one list share a launch, which is the slowest step. Only the
- * last one may leave a drawer open or an edit unsaved.
+ * last one may have unsaved edits, or a drawer without a Close button.
  */
 const MAIN_SCREEN_NAMES = [
   ["onboarding"],
-  ["templates-locked", "settings-free", "upgrade-groups"],
+  ["templates-locked", "progress-summary", "upgrade-groups"],
   [
     "groups-unfinished",
     "group-detail-unavailable",
     "assign-expanded",
+    "compose-all-recipients",
     "progress-one-by-one",
     "history",
     "template-editor",
+    "settings",
     "faq",
     "report",
     "compose-batches"

@@ -6,7 +6,7 @@ export interface RenderedText {
   isTruncated: boolean;
   /** Extends past the viewport's sides or past an enclosing element. */
   isOverflowing: boolean;
-  /** A word wraps in the middle. */
+  /** A word or a phone number wraps in the middle. */
   hasBrokenWord: boolean;
 }
 
@@ -61,7 +61,8 @@ function measureLabels(page: Page) {
         }
 
         // Chinese, Japanese and Korean may wrap between any two characters.
-        const wordPattern = /[\p{sc=Latn}\p{sc=Cyrl}\p{sc=Arab}\p{sc=Hebr}]+/gu;
+        const wordPattern =
+          /[\p{sc=Latn}\p{sc=Cyrl}\p{sc=Arab}\p{sc=Hebr}]+|\(\d{3}\)\s\d{3}\D+\d{4}/gu;
         const hasBrokenWord = [...element.childNodes].some(
           (node) =>
             node instanceof Text &&

@@ -33,7 +33,7 @@ export async function findTextDefects(app: AppDriver): Promise<string[]> {
     if (isOverflowing) defects.add(`"${text}" overflows`);
     if (isUserText(app, text)) continue;
     if (isTruncated) defects.add(`"${text}" is truncated`);
-    if (hasBrokenWord) defects.add(`"${text}" wraps inside a word`);
+    if (hasBrokenWord) defects.add(`"${text}" wraps inside a word or number`);
   }
 
   const englishOnlyMessages = getEnglishOnlyMessages(app.language);

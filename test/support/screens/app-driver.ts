@@ -58,14 +58,12 @@ export class AppDriver {
     return this.tap(this.getRow(text, role));
   }
 
-  async fillField(key: TranslationKey, text: string) {
-    const field = this.getControl("textbox", key);
-    await this.waitUntilStationary(field);
-    await field.fill(text);
+  fillField(key: TranslationKey, text: string) {
+    return this.fill(this.getControl("textbox", key), text);
   }
 
   fillSearch(query: string) {
-    return this.root.getByRole("searchbox").fill(query);
+    return this.fill(this.root.getByRole("searchbox"), query);
   }
 
   waitForText(key: TranslationKey, values?: TranslationValues) {
@@ -102,6 +100,11 @@ export class AppDriver {
   async restart() {
     await this.page.reload();
     await waitForSession(this.page);
+  }
+
+  private async fill(field: Locator, text: string) {
+    await this.waitUntilStationary(field);
+    await field.fill(text);
   }
 
   /** Playwright would otherwise scroll to a control that is still sliding in. */

@@ -26,7 +26,7 @@ export async function submitGroupName(app: AppDriver, name: string) {
 export async function openGroup(app: AppDriver, name: string) {
   await app.fillSearch(name);
   await app.tapRow(name);
-  await app.getControl("button", "groupDetail.send").waitFor();
+  await app.getControl("button", "groupDetail.options").waitFor();
 }
 
 export async function openAssignContacts(app: AppDriver, groupName: string) {

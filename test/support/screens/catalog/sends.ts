@@ -1,4 +1,3 @@
-import type { AppDriver } from "../app-driver";
 import { closeComposer, readComposer, setDevOption } from "../dev-controls";
 import { defineScreens } from "../screen";
 import {

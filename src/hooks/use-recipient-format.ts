@@ -1,6 +1,5 @@
 import type { Recipient } from "core/database/schema";
 import { useTranslation } from "core/i18n/use-translation";
-import { joinDetails } from "shared/utils/join-details";
 import { formatPhoneLabel } from "shared/utils/phone-label";
 import { formatPhoneNumber } from "shared/utils/phone-number";
 import { selectRegion } from "store/contacts/selectors";
@@ -33,12 +32,5 @@ export function useRecipientFormat() {
     return contactId === null ? "" : formatPhoneLabel(label, t);
   }
 
-  function formatLabeledNumber(recipient: Recipient) {
-    return joinDetails(
-      formatLabel(recipient),
-      formatNumber(recipient.phoneNumber)
-    );
-  }
-
-  return { formatLabel, formatLabeledNumber, formatName, formatNumber };
+  return { formatLabel, formatName, formatNumber };
 }

@@ -11,6 +11,9 @@ import { Touchable } from "./Touchable";
 export type ButtonVariant =
   "primary" | "outline" | "text" | "destructive" | "tinted" | "muted";
 
+/** Keeps a footer's buttons from taking the page at the largest text sizes. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 const SIZES = {
   large: { height: 48, text: "md", icon: 18, padding: spacing.xl },
   medium: { height: 44, text: "sm", icon: 18, padding: spacing.lg },
@@ -67,6 +70,7 @@ export function Button({
         weight={size === "small" && variant !== "text" ? "medium" : "semibold"}
         color={text}
         isCentered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}

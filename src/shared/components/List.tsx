@@ -1,10 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { createContext, use, useEffect, useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import type { ViewProps } from "react-native";
 
 // FlashList's default keeps the visible rows in place, which would hide a row
 // that is inserted at the top.
 const SCROLL_ANCHORING = { disabled: true };
+
+const ItemCountContext = createContext({ current: 0 });
 
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes. */
@@ -14,17 +18,39 @@ interface ListProps<Item> extends FlashListProps<Item> {
 export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
 
+  const itemCount = useRef(0);
+
+  useLayoutEffect(() => {
+    itemCount.current = props.data?.length ?? 0;
+  });
+
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+    <ItemCountContext value={itemCount}>
+      <FlashList
+        ref={listRef}
+        CellRendererComponent={Cell}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        {...props}
+      />
+    </ItemCountContext>
+  );
+}
+
+/** FlashList throws on a late layout event of a row that was just removed. */
+function Cell(props: ViewProps & { index: number }) {
+  const itemCount = use(ItemCountContext);
+  return (
+    <View
       {...props}
+      onLayout={(event) => {
+        if (props.index < itemCount.current) props.onLayout?.(event);
+      }}
     />
   );
 }

@@ -16,6 +16,8 @@ export interface OptionRowProps {
   isDestructive?: boolean;
   /** Makes the row a radio button. */
   isSelected?: boolean;
+  /** The current value. It moves below the label where both do not fit. */
+  accessory?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function OptionRow({
   description,
   isDestructive = false,
   isSelected,
+  accessory,
   trailing
 }: OptionRowProps) {
   const rowStyles = useRowStyles();
@@ -40,15 +43,18 @@ export function OptionRow({
       style={[rowStyles.row, styles.row]}
     >
       {icon && <Icon name={icon} color={color ?? colors.textSecondary} />}
-      <View style={rowStyles.fill}>
-        <Text color={color} weight={isSelected ? "semibold" : "regular"}>
-          {label}
-        </Text>
-        {description !== undefined && (
-          <Text size="sm" emphasis="tertiary">
-            {description}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text color={color} weight={isSelected ? "semibold" : "regular"}>
+            {label}
           </Text>
-        )}
+          {description !== undefined && (
+            <Text size="sm" emphasis="tertiary">
+              {description}
+            </Text>
+          )}
+        </View>
+        {accessory}
       </View>
       {trailing}
       {isSelected && <Icon name="check" color={colors.tones.accent.text} />}
@@ -57,5 +63,14 @@ export function OptionRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: spacing.lg }
+  row: { minHeight: 52, paddingVertical: spacing.lg },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md
+  },
+  text: { maxWidth: "100%" }
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useTranslation } from "core/i18n/use-translation";
 import { MIN_TOUCH_SIZE, PAGE_GUTTER, spacing } from "core/theme/metrics";
+import { MAX_COMPACT_FONT_SCALE } from "core/theme/typography";
 import { useColors } from "core/theme/use-theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -33,6 +34,7 @@ export function SearchField({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

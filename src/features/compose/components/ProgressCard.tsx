@@ -29,19 +29,23 @@ export function NextBatchCard({ record, batch }: NextBatchCardProps) {
   const rowStyles = useRowStyles();
   const { formatName } = useRecipientFormat();
   const recipients = batch.recipients.filter(isAvailable);
+  const badge = <Badge {...getStatusBadge("next", t)} />;
   const soleRecipient = recipients.length === 1 ? recipients[0] : undefined;
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
         {soleRecipient ? (
-          <RecipientSummary recipient={soleRecipient} />
+          <RecipientSummary recipient={soleRecipient} badge={badge} />
         ) : (
           <>
             <IconTile icon="group" size={40} tone="accent" />
             <View style={rowStyles.fill}>
-              <Text weight="medium">
-                {t("progress.batch", { index: batch.batchIndex + 1 })}
-              </Text>
+              <View style={rowStyles.titleLine}>
+                <Text weight="medium" style={rowStyles.title}>
+                  {t("progress.batch", { index: batch.batchIndex + 1 })}
+                </Text>
+                {badge}
+              </View>
               <Text size="sm" emphasis="tertiary" numberOfLines={2}>
                 {recipients
                   .slice(0, MAX_LISTED_NAME_COUNT)
@@ -51,7 +55,6 @@ export function NextBatchCard({ record, batch }: NextBatchCardProps) {
             </View>
           </>
         )}
-        <Badge {...getStatusBadge("next", t)} />
       </View>
       <MessageBubble text={getBatchBody(record, batch)} />
     </View>

@@ -108,6 +108,6 @@ export function SummaryFooter({ record, batches }: Send) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: spacing.md },
-  secondary: { minWidth: 96, maxWidth: "45%" },
-  primary: { flex: 1 }
+  secondary: { minWidth: 96, maxWidth: "45%", paddingHorizontal: spacing.md },
+  primary: { flex: 1, paddingHorizontal: spacing.md }
 });

@@ -46,15 +46,15 @@ export const ProgressRow = memo(function ProgressRow({
       style={[rowStyles.row, rowStyles.divider, styles.row]}
     >
       <RecipientAvatar recipient={recipient} size={32} />
-      <View style={styles.name}>
-        <Text weight="medium" numberOfLines={1} style={rowStyles.shrink}>
-          {formatName(recipient)}
-        </Text>
-        <Text size="xs" emphasis="subtle" numberOfLines={1}>
-          {numberLabel}
-        </Text>
-      </View>
-      <View style={styles.status}>
+      <View style={[rowStyles.fill, rowStyles.titleLine]}>
+        <View style={[rowStyles.title, styles.name]}>
+          <Text weight="medium" numberOfLines={1} style={rowStyles.shrink}>
+            {formatName(recipient)}
+          </Text>
+          <Text size="xs" emphasis="subtle">
+            {numberLabel}
+          </Text>
+        </View>
         {status === "pending" ? (
           <Text size="xs" emphasis="subtle">
             {t("status.pending")}
@@ -69,12 +69,11 @@ export const ProgressRow = memo(function ProgressRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md + spacing.xxs },
+
   name: {
-    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm
-  },
-  status: { maxWidth: "50%" }
+  }
 });

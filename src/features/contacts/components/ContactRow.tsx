@@ -187,6 +187,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     gap: spacing.lg,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
     paddingStart: 59,
     paddingEnd: PAGE_GUTTER
   },

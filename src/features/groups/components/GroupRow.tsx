@@ -63,8 +63,8 @@ export const GroupRow = memo(function GroupRow({
           fallbackIcon="group"
         />
         <View style={rowStyles.fill}>
-          <View style={styles.titleLine}>
-            <Text weight="medium" numberOfLines={1} style={rowStyles.shrink}>
+          <View style={rowStyles.titleLine}>
+            <Text weight="medium" numberOfLines={1} style={styles.name}>
               {isolateText(group.name)}
             </Text>
             {isNew && <Badge tone="accent" label={t("groups.new")} />}
@@ -94,5 +94,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingEnd: spacing.lg,
     paddingVertical: spacing.lg + spacing.xxs
   },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.md }
+  name: { maxWidth: "100%" }
 }));

@@ -6,6 +6,7 @@ import { spacing } from "core/theme/metrics";
 import { useRecipientFormat } from "hooks/use-recipient-format";
 import { Avatar } from "shared/components/Avatar";
 import { Badge } from "shared/components/Badge";
+import { LabeledNumber } from "shared/components/LabeledNumber";
 import { SwipeableRow } from "shared/components/SwipeableRow";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
@@ -25,8 +26,7 @@ export const MemberRow = memo(function MemberRow({
   const { t } = useTranslation();
   const rowStyles = useRowStyles();
   const { showMenu } = usePrompts();
-  const { formatLabel, formatLabeledNumber, formatName, formatNumber } =
-    useRecipientFormat();
+  const { formatLabel, formatName, formatNumber } = useRecipientFormat();
   const [person] = members;
   const name = formatName(person);
   const removePerson = () => onRemove(members, name);
@@ -75,9 +75,10 @@ export const MemberRow = memo(function MemberRow({
             </Text>
             {members.map((member) => (
               <View key={member.id} style={styles.numberLine}>
-                <Text size="sm" emphasis="tertiary" style={rowStyles.shrink}>
-                  {formatLabeledNumber(member)}
-                </Text>
+                <LabeledNumber
+                  label={formatLabel(member)}
+                  number={formatNumber(member.phoneNumber)}
+                />
                 {member.isUnavailable && (
                   <Badge tone="warning" label={t("status.unavailable")} />
                 )}

@@ -51,8 +51,8 @@ export const HistoryRow = memo(function HistoryRow({
               fallbackIcon="group"
             />
             <View style={styles.lines}>
-              <View style={styles.titleLine}>
-                <Text weight="medium" numberOfLines={1} style={styles.title}>
+              <View style={rowStyles.titleLine}>
+                <Text weight="medium" numberOfLines={1} style={rowStyles.title}>
                   {isolateText(record.groupName)}
                 </Text>
                 <Badge {...getRecordBadge(record, t)} />
@@ -90,13 +90,7 @@ export const HistoryRow = memo(function HistoryRow({
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start" },
   lines: { flex: 1, gap: spacing.xxs },
-  titleLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: spacing.md
-  },
-  title: { flexGrow: 1, flexBasis: 100, maxWidth: "100%" },
+
   besideDetails: { marginEnd: "30%" },
   details: { position: "absolute", end: PAGE_GUTTER, bottom: spacing.xs }
 });

@@ -42,7 +42,15 @@ export function OnboardingPage({ navigation }: PageProps<"Onboarding">) {
   }, [isAnswered, navigation]);
 
   return (
-    <Page>
+    <Page
+      footer={
+        <Button
+          label={t("onboarding.continue")}
+          isBusy={isRequesting}
+          onPress={requestAccess}
+        />
+      }
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <OrbitIllustration
           size={Math.min(MAX_ILLUSTRATION_SIZE, (height - 250) * 0.42)}
@@ -66,12 +74,6 @@ export function OnboardingPage({ navigation }: PageProps<"Onboarding">) {
           ))}
         </View>
       </ScrollView>
-      <Button
-        label={t("onboarding.continue")}
-        isBusy={isRequesting}
-        onPress={requestAccess}
-        style={styles.button}
-      />
     </Page>
   );
 }
@@ -86,6 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg
   },
   heading: { alignSelf: "stretch", gap: spacing.md },
-  benefits: { alignSelf: "stretch", gap: spacing.xl },
-  button: { marginHorizontal: spacing["3xl"], marginVertical: spacing.lg }
+  benefits: { alignSelf: "stretch", gap: spacing.xl }
 });

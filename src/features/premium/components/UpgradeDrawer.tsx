@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "core/i18n/use-translation";
 import { spacing } from "core/theme/metrics";
 import { usePrice } from "features/premium/hooks/use-price";
@@ -17,6 +17,9 @@ import type { UpgradeReason } from "store/premium/slice";
 import { buyPremium, restorePremium } from "store/premium/thunks";
 import type { StoreOutcome } from "store/premium/thunks";
 
+/** On a shorter screen, Buy stays in view at the cost of the illustration. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
 interface UpgradeDrawerProps {
   reason: UpgradeReason;
   onClose(): void;
@@ -25,6 +28,7 @@ interface UpgradeDrawerProps {
 export function UpgradeDrawer({ reason, onClose }: UpgradeDrawerProps) {
   const { t } = useTranslation();
   const isPremium = useAppSelector(selectIsPremium);
+  const isTall = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
 
   if (isPremium) {
     return (
@@ -46,7 +50,9 @@ export function UpgradeDrawer({ reason, onClose }: UpgradeDrawerProps) {
   };
   return (
     <DrawerBody
-      image={<IconTile icon="premium" size={64} tone="brand" />}
+      image={
+        isTall ? <IconTile icon="premium" size={64} tone="brand" /> : undefined
+      }
       title={t("premium.title")}
       description={reasons[reason]}
     >

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { PAGE_GUTTER, radius } from "core/theme/metrics";
 import { createThemedStyles, useColors } from "core/theme/use-theme";
 import { Icon } from "shared/components/Icon";
+import { OptionRow } from "shared/components/OptionRow";
+import type { OptionRowProps } from "shared/components/OptionRow";
 import { SectionTitle } from "shared/components/SectionTitle";
 import { Text } from "shared/components/Text";
 
@@ -28,24 +30,31 @@ export function SettingsSection({ title, children }: SettingsSectionProps) {
   );
 }
 
-/** The end of a row that leads on: its current value, and a chevron. */
-export function Disclosure({ value }: { value?: string }) {
-  const styles = useStyles();
+interface SettingsLinkProps extends Pick<
+  OptionRowProps,
+  "icon" | "label" | "onPress" | "accessory"
+> {
+  value?: string;
+}
+
+/** A row that leads to another page or to a choice. */
+export function SettingsLink({
+  value,
+  accessory,
+  ...props
+}: SettingsLinkProps) {
   const colors = useColors();
+  const valueText = value !== undefined && (
+    <Text size="sm" emphasis="tertiary">
+      {value}
+    </Text>
+  );
   return (
-    <>
-      {value !== undefined && (
-        <Text
-          size="sm"
-          emphasis="tertiary"
-          numberOfLines={1}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
-      <Icon name="forward" size={18} color={colors.textTertiary} />
-    </>
+    <OptionRow
+      {...props}
+      accessory={accessory ?? valueText}
+      trailing={<Icon name="forward" size={18} color={colors.textTertiary} />}
+    />
   );
 }
 
@@ -57,6 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surfaceRaised
   },
-  divider: { borderTopWidth: 1, borderTopColor: colors.divider },
-  value: { maxWidth: "35%" }
+  divider: { borderTopWidth: 1, borderTopColor: colors.divider }
 }));

@@ -5,7 +5,7 @@ import type { PageProps } from "core/routes";
 import { PAGE_GUTTER, spacing } from "core/theme/metrics";
 import { PlanCard } from "features/settings/components/PlanCard";
 import {
-  Disclosure,
+  SettingsLink,
   SettingsSection
 } from "features/settings/components/SettingsSection";
 import { useGroupImport } from "hooks/use-group-import";
@@ -32,10 +32,10 @@ export function SettingsPage({ navigation }: PageProps<"Settings">) {
       <ScrollView contentContainerStyle={styles.content}>
         <PlanCard />
         <SettingsSection title={t("settings.general")}>
-          <OptionRow
+          <SettingsLink
             icon="language"
             label={t("settings.language")}
-            trailing={<Disclosure value={LANGUAGE_NAMES[language]} />}
+            value={LANGUAGE_NAMES[language]}
             onPress={() => navigation.navigate("Language")}
           />
           {device.system === "android" && <SortOrderRow />}
@@ -51,21 +51,16 @@ export function SettingsPage({ navigation }: PageProps<"Settings">) {
           />
         </SettingsSection>
         <SettingsSection title={t("settings.support")}>
-          <OptionRow
+          <SettingsLink
             icon="help"
             label={t("faq.title")}
-            trailing={<Disclosure />}
+
             onPress={() => navigation.navigate("Faq")}
           />
-          <OptionRow
+          <SettingsLink
             icon="support"
             label={t("report.title")}
-            trailing={
-              <>
-                <ReportsBadge />
-                <Disclosure />
-              </>
-            }
+            accessory={<ReportsBadge />}
             onPress={() => navigation.navigate("ReportProblem")}
           />
         </SettingsSection>
@@ -96,10 +91,10 @@ function SortOrderRow() {
   }
 
   return (
-    <OptionRow
+    <SettingsLink
       icon="sort"
       label={t("settings.contactOrder")}
-      trailing={<Disclosure value={t(`settings.${sortOrder}`)} />}
+      value={t(`settings.${sortOrder}`)}
       onPress={chooseSortOrder}
     />
   );

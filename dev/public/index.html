@@ -43,6 +43,14 @@
         padding-top: var(--inset-top) !important;
         padding-bottom: var(--inset-bottom) !important;
       }
+      /*
+       * A covered page keeps its layout, as on a phone. Without one, its list
+       * measures every row as empty and therefore renders all of them.
+       */
+      #root [style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .system-bar {
         position: fixed;
         z-index: 10000;

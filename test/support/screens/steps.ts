@@ -85,14 +85,21 @@ export function setDatabaseFault(app: AppDriver, fault: string) {
 /** Leaves each open page and clears the group search. Expects no edits. */
 export async function returnToGroups(app: AppDriver) {
   const groupsTab = app.getControl("tab", "groups.title");
+  // In many languages a drawer's backdrop, which is first, also reads Close.
   const exitButton = app
     .getControl("button", "common.back")
-    .or(app.getControl("button", "common.close"));
+    .or(app.getControl("button", "common.close"))
+    .last();
 
   while (!(await groupsTab.isVisible())) {
     await app.tap(exitButton);
+    await waitForDrawerClosed(app);
     await waitForStableLayout(app.page);
   }
   await groupsTab.click();
   await app.fillSearch("");
+}
+
+export function waitForDrawerClosed(app: AppDriver) {
+  return app.root.getByRole("dialog").waitFor({ state: "detached" });
 }

@@ -5,7 +5,8 @@ import {
   completeOnboarding,
   openGroup,
   setDatabaseFault,
-  submitGroupName
+  submitGroupName,
+  waitForDrawerClosed
 } from "../steps";
 
 async function openGroupMenu(app: AppDriver) {
@@ -63,7 +64,7 @@ export const GROUP_SCREENS = [
       async groups(app) {
         await app.tapButton("common.dismiss");
         await app.tapButton("progress.skipRest");
-        await app.root.getByRole("dialog").waitFor({ state: "detached" });
+        await waitForDrawerClosed(app);
         await app.root.getByRole("alert").waitFor({ state: "detached" });
       },
       "groups-unfinished": (app) => app.waitForText("progress.resume"),

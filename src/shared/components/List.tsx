@@ -8,6 +8,9 @@ import type { ViewProps } from "react-native";
 // that is inserted at the top.
 const SCROLL_ANCHORING = { disabled: true };
 
+/** How far beyond the screen rows are rendered, in points. */
+const DRAW_DISTANCE = 200;
+
 const ItemCountContext = createContext({ current: 0 });
 
 interface ListProps<Item> extends FlashListProps<Item> {
@@ -33,6 +36,7 @@ export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>) {
       <FlashList
         ref={listRef}
         CellRendererComponent={Cell}
+        drawDistance={DRAW_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { memo, useCallback, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "core/i18n/use-translation";
 import type { DeviceContact } from "core/services/contacts-source";
@@ -46,16 +46,20 @@ interface SelectionProps {
   query: string;
 }
 
+interface ContactSelectorProps extends SelectionProps {
+  onChangeQuery(query: string): void;
+}
+
 interface ContactListProps extends SelectionProps {
   /** The contacts that match `query`. */
   contacts: readonly DeviceContact[];
 }
 
 /** The searchable address book, in which numbers are ticked. */
-export function ContactSelector({
+export const ContactSelector = memo(function ContactSelector({
   onChangeQuery,
   ...props
-}: SelectionProps & { onChangeQuery(query: string): void }) {
+}: ContactSelectorProps) {
   const { query } = props;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -126,7 +130,7 @@ export function ContactSelector({
       )}
     </View>
   );
-}
+});
 
 function SelectAllBar({
   contacts,

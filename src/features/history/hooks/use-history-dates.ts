@@ -1,13 +1,16 @@
 import { DateTime } from "luxon";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "core/i18n/use-translation";
 import { useServices } from "hooks/use-services";
+import { useAppSelector } from "hooks/use-store";
 
 const DAY_FORMAT = { month: "long", day: "numeric" } as const;
 
 export function useHistoryDates() {
   const { t, formatLocale } = useTranslation();
   const { locale } = useServices();
+  const [openedAt] = useState(Date.now);
+  const activatedAt = useAppSelector((state) => state.app.activatedAt);
 
   return useMemo(() => {
     const toDateTime = (time: number) =>
@@ -16,14 +19,18 @@ export function useHistoryDates() {
     const clockFormat = uses24HourClock ? "h23" : "h12";
     const hourCycle = uses24HourClock === null ? undefined : clockFormat;
 
+    // A return to the foreground can be on a later day than the page opened.
+    const today = toDateTime(Math.max(openedAt, activatedAt));
+    const relativeDayNames = new Map([
+      [today.toISODate(), t("history.today")],
+      [today.minus({ days: 1 }).toISODate(), t("history.yesterday")]
+    ]);
+
     function formatDay(time: number) {
       const date = toDateTime(time);
-      const today = DateTime.now();
-      if (date.hasSame(today, "day")) return t("history.today");
-      if (date.hasSame(today.minus({ days: 1 }), "day"))
-        return t("history.yesterday");
-      return date.toLocaleString(
-        date.hasSame(today, "year") ? DAY_FORMAT : DateTime.DATE_FULL
+      const format = date.year === today.year ? DAY_FORMAT : DateTime.DATE_FULL;
+      return (
+        relativeDayNames.get(date.toISODate()) ?? date.toLocaleString(format)
       );
     }
 
@@ -35,5 +42,5 @@ export function useHistoryDates() {
     }
 
     return { formatDay, formatTime };
-  }, [formatLocale, locale, t]);
+  }, [activatedAt, formatLocale, locale, openedAt, t]);
 }

@@ -33,8 +33,6 @@ const launchOptionsSchema = z.object({
 
 export type LaunchOptions = z.output<typeof launchOptionsSchema>;
 
-export type ScenarioName = LaunchOptions["scenario"];
-
 export function parseLaunchOptions(query: string): LaunchOptions {
   const parameters = Object.fromEntries(new URLSearchParams(query));
   const { data, error } = launchOptionsSchema.safeParse(parameters);

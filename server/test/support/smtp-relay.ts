@@ -9,8 +9,6 @@ export interface ReceivedMail {
   message: ParsedMail;
 }
 
-export type SmtpRelay = Awaited<ReturnType<typeof startSmtpRelay>>;
-
 /** Starts a loopback SMTP server that records the mail it accepts. */
 export async function startSmtpRelay() {
   const server = new SMTPServer({

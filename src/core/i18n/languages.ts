@@ -61,7 +61,7 @@ export function resolveFormatLocale(
   return wellFormedTag?.[0] ?? language;
 }
 
-export function matchLanguage(languageTag: string): Language | undefined {
+function matchLanguage(languageTag: string): Language | undefined {
   const [code, ...subtags] = languageTag.toLowerCase().split(/[-_]/);
   // Android can report the withdrawn code for Hebrew.
   if (code === "iw") return "he";

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { SendMode } from "core/database/schema";
 import { useTranslation } from "core/i18n/use-translation";
 import { spacing } from "core/theme/metrics";
+import { useColors } from "core/theme/use-theme";
 import { SEND_MODES } from "features/compose/utils/send-modes";
 import { useFaqAction } from "hooks/use-faq-action";
 import { Banner } from "shared/components/Banner";
@@ -28,6 +29,10 @@ export const SendModeField = memo(function SendModeField(
   const { mode, batchSize, recipientCount } = props;
   const { t } = useTranslation();
   const getFaqAction = useFaqAction();
+  const colors = useColors();
+  const modeLink = getFaqAction(
+    mode === "together" ? "visibility" : "firstNames"
+  );
   const batchOptions = BATCH_SIZES.filter((size) => size < recipientCount).map(
     (size) => ({
       value: size,
@@ -51,7 +56,16 @@ export const SendModeField = memo(function SendModeField(
         onChange={props.onChangeMode}
       />
       <Text size="sm" emphasis="tertiary">
-        {t(`compose.${mode}Hint`)}
+        {t(`compose.${mode}Hint`)}{" "}
+        <Text
+          role="link"
+          size="sm"
+          weight="medium"
+          color={colors.tones.accent.text}
+          onPress={modeLink.onPress}
+        >
+          {modeLink.label}
+        </Text>
       </Text>
       {mode === "together" && recipientCount > CARRIER_GROUP_LIMIT && (
         <>

@@ -7,6 +7,7 @@ import type { StackNavigation } from "core/routes";
 import { PAGE_GUTTER, spacing } from "core/theme/metrics";
 import { useAction } from "hooks/use-action";
 import { useContactsNotice } from "hooks/use-contacts-notice";
+import { useFaqAction } from "hooks/use-faq-action";
 import { useAppDispatch, useAppSelector } from "hooks/use-store";
 import { useUndoToast } from "hooks/use-undo-toast";
 import { Avatar } from "shared/components/Avatar";
@@ -104,6 +105,7 @@ function UnavailableBanner({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
+  const getFaqAction = useFaqAction();
   const canCleanUp = useAppSelector(selectIsAddressBookComplete);
   const [cleanUp] = useAction(async () => {
     const removed = await dispatch(removeUnavailableMembers(groupId));
@@ -117,7 +119,7 @@ function UnavailableBanner({
       action={
         canCleanUp
           ? { label: t("groupDetail.cleanUp"), onPress: cleanUp }
-          : undefined
+          : getFaqAction("unavailable")
       }
     />
   );

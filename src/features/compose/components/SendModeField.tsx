@@ -55,8 +55,10 @@ export const SendModeField = memo(function SendModeField(
         value={mode}
         onChange={props.onChangeMode}
       />
-      <Text size="sm" emphasis="tertiary">
-        {t(`compose.${mode}Hint`)}{" "}
+      <Text size="sm">
+        <Text size="sm" emphasis="tertiary">
+          {t(`compose.${mode}Hint`)}
+        </Text>{" "}
         <Text
           role="link"
           size="sm"

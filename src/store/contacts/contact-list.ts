@@ -4,8 +4,24 @@ import type {
 } from "core/services/contacts-source";
 import { toDialString } from "shared/utils/phone-number";
 
+/**
+ * Removes the entries that cannot be texted from `listed`. A contact that equals
+ * the one at its index in `stored` is already clean, and keeps that identity.
+ */
+export function cleanContacts(
+  listed: readonly DeviceContact[],
+  stored: readonly DeviceContact[]
+) {
+  return listed.map((contact, index) => {
+    const storedContact = stored[index];
+    return storedContact && areContactsEqual(storedContact, contact)
+      ? storedContact
+      : removeUntextableNumbers(contact);
+  });
+}
+
 /** Removes email addresses, service codes and other entries with no number. */
-export function removeUntextableNumbers(contact: DeviceContact): DeviceContact {
+function removeUntextableNumbers(contact: DeviceContact): DeviceContact {
   if (contact.phoneNumbers.every(isTextable)) return contact;
   return { ...contact, phoneNumbers: contact.phoneNumbers.filter(isTextable) };
 }
@@ -22,6 +38,7 @@ export function areContactListsEqual(
 }
 
 function areContactsEqual(first: DeviceContact, second: DeviceContact) {
+  if (first === second) return true;
   return (
     first.id === second.id &&
     first.name === second.name &&

@@ -1,6 +1,6 @@
 import { syncGroups } from "store/groups/sync-thunks";
 import type { AppThunk } from "store/types";
-import { areContactListsEqual, removeUntextableNumbers } from "./contact-list";
+import { areContactListsEqual, cleanContacts } from "./contact-list";
 import { accessChanged, contactsRead, contactsReadFailed } from "./slice";
 
 /** Reads the address book and updates the groups from it. Never rejects. */
@@ -35,8 +35,8 @@ function readContacts(): AppThunk<Promise<boolean>> {
     try {
       const access = await source.getAccess();
       const listed = await source.list(getState().settings.contactSortOrder);
-      const contacts = listed.map(removeUntextableNumbers);
       const stored = getState().contacts;
+      const contacts = cleanContacts(listed, stored.contacts);
       const isUnchanged =
         stored.status === "loaded" &&
         stored.access === access &&

@@ -138,7 +138,7 @@ module.exports = defineConfig([
           message: "Use start and end, which mirror in right-to-left layouts."
         },
         {
-          selector: `Property[key.name=/^(${USER_TEXT_PROPS.join("|")})$/] > Literal[value=/[A-Z].* /]`,
+          selector: `Property[key.name=/^(${USER_TEXT_PROPS.join("|")})$/] > Literal[value=/^[A-Z]/]`,
           message: "User text belongs in src/core/i18n/locales."
         }
       ]

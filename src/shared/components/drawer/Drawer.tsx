@@ -91,7 +91,7 @@ export function Drawer({ render, onClosed, isTall = false }: DrawerProps) {
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           topInset={insets.top + spacing.lg}
           onChange={() => setIsOpening(false)}
-          onClose={() => onClosed(closing?.result)}
+          onClose={() => close()}
         >
           {isTall ? (
             <View style={[styles.fill, contentInset]}>{content}</View>

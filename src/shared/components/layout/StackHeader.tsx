@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useTranslation } from "core/i18n/use-translation";
 import { MIN_TOUCH_SIZE, spacing } from "core/theme/metrics";
-import { MAX_COMPACT_FONT_SCALE } from "core/theme/typography";
 import { createThemedStyles } from "core/theme/use-theme";
 import { IconButton } from "shared/components/IconButton";
-import { Text } from "shared/components/Text";
+import { HeaderTitle } from "./HeaderTitle";
 
 interface StackHeaderProps {
   title?: string;
@@ -32,18 +31,7 @@ export function StackHeader({
           onPress={navigation.goBack}
         />
       </View>
-      {title !== undefined && (
-        <Text
-          role="heading"
-          size="lg"
-          weight="semibold"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <HeaderTitle title={title} size="lg" />}
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
     </View>
   );
@@ -59,6 +47,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.divider
   },
   side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: "row" },
-  trailing: { justifyContent: "flex-end" },
-  title: { flexShrink: 1 }
+  trailing: { justifyContent: "flex-end" }
 }));

@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { useTranslation } from "core/i18n/use-translation";
 import type { StackNavigation } from "core/routes";
 import { PAGE_GUTTER, spacing } from "core/theme/metrics";
-import { MAX_COMPACT_FONT_SCALE } from "core/theme/typography";
 import type { Action } from "shared/components/Banner";
 import { IconButton } from "shared/components/IconButton";
-import { Text } from "shared/components/Text";
+import { HeaderTitle } from "./HeaderTitle";
 
 interface TabHeaderProps {
   title: string;
@@ -21,16 +20,7 @@ export function TabHeader({ title, createAction }: TabHeaderProps) {
       <View style={styles.side}>
         <IconButton isOutlined icon="plus" {...createAction} />
       </View>
-      <Text
-        role="heading"
-        size="xl"
-        weight="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <HeaderTitle title={title} size="xl" />
       <View style={[styles.side, styles.trailing]}>
         <IconButton
           isOutlined
@@ -58,6 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_GUTTER
   },
   side: { flex: 1, flexDirection: "row", gap: spacing.md },
-  trailing: { minWidth: 88, justifyContent: "flex-end" },
-  title: { flexShrink: 1 }
+  trailing: { minWidth: 88, justifyContent: "flex-end" }
 });
